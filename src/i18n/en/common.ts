@@ -1,0 +1,16 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  tryAgain: 'Try again',
+  listSeparator: ', ',
+  segmentPosition: 'of',
+  kind: { base: 'Base', additive: 'Additive' },
+  productDisabled: 'Turned off',
+  writeFailed: 'Couldn’t save that change. It may be gone after a restart.',
+  linkFailed: 'Couldn’t open that on this phone.',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Your presets and settings are still on this phone.',
+  sheetGrabber: 'Sheet handle',
+};

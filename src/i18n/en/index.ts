@@ -1,0 +1,10 @@
+import { batch } from './batch';
+import { common } from './common';
+import { conditions } from './conditions';
+import { mixer } from './mixer';
+import { presets } from './presets';
+import { products } from './products';
+import { settings } from './settings';
+import { weather } from './weather';
+
+export const en = { batch, common, conditions, mixer, presets, products, settings, weather };

@@ -1,0 +1,23 @@
+export const weather = {
+  button: 'Weather',
+  title: 'Weather here',
+  locating: 'Checking the sky where you are…',
+  updated: 'As of %{time} · your conditions are updated',
+  rain: 'Rain',
+  dewPoint: 'Dew point',
+  condensation: 'The air is close to its dew point, so rock may sweat.',
+  dampRockSet: 'It’s raining, so damp rock is on.',
+  clamped: '%{name} is past the end of the dial, so it is set to %{value}.',
+  notStored: 'Your location is not stored.',
+  attribution: 'Weather data by Open-Meteo.com',
+  undo: 'Undo',
+  undoCountdown: 'Undo, %{seconds} s left',
+  applied: 'Weather applied',
+  unchanged: 'Your conditions are unchanged.',
+  openSettings: 'Open settings',
+  failures: {
+    locationOff: 'Location is off – set conditions by hand',
+    offline: 'No connection',
+    unavailable: 'Weather unavailable, try again',
+  },
+};

@@ -1,0 +1,36 @@
+import type { mixer as english } from '../en/mixer';
+
+export const mixer: typeof english = {
+  views: { mixer: 'ミキサー', lab: 'ラボ' },
+  savePreset: 'プリセット保存',
+  yourBlend: '今日のブレンド',
+  loadedPreset: 'プリセット：%{name}',
+  parameterRing: '設定する条件',
+  productShare: '%{name}、%{percent}%',
+  reasons: {
+    thinSkin: '薄い指皮',
+    mediumSkin: '標準の指皮',
+    thickSkin: '厚い指皮',
+    sweaty: 'ぬめり手',
+    humid: '多湿',
+    hot: '高温',
+    windy: '強風',
+    winter: '冬',
+    cold: '低温',
+    damp: '湿った岩',
+  },
+  hints: {
+    above: '%{limit}超で%{products}を追加',
+    below: '%{limit}未満で%{products}を追加',
+    adds: '%{products}を追加',
+    addsNothing: '追加はありません',
+    thickness: '薄いとBlack、厚いとV3が多め',
+    dampNeedsRock: '外岩のときだけ反映',
+    compIgnoresSweat: 'コンペではぬめり補正なし',
+  },
+  noBase: 'ベースチョークが有効になっていません',
+  noProduct: '製品を1つ以上有効にしてください',
+  chooseProducts: '製品を選ぶ',
+  wetSandstone: '濡れた砂岩は欠けます。乾いてから登りましょう。',
+  disabledInPreset: 'オフになっている製品：%{products}',
+};

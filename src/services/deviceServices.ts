@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fetch } from 'expo/fetch';
+import * as Linking from 'expo-linking';
+
+import type { Services } from './services';
+import { deviceLocation } from './weather/deviceLocation';
+import { deviceNetwork } from './weather/deviceNetwork';
+import { createOpenMeteoSource } from './weather/openMeteo';
+
+export function createDeviceServices(): Services {
+  return {
+    clock: { now: () => new Date() },
+    storage: AsyncStorage,
+    system: { openSettings: Linking.openSettings, openUrl: Linking.openURL },
+    location: deviceLocation,
+    network: deviceNetwork,
+    weather: createOpenMeteoSource({
+      fetch,
+      endpoint: process.env.EXPO_PUBLIC_OPEN_METEO_ENDPOINT,
+      apiKey: process.env.EXPO_PUBLIC_OPEN_METEO_API_KEY,
+    }),
+  };
+}
