@@ -1,0 +1,50 @@
+import SegmentedControl from '@react-native-segmented-control/segmented-control';
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { useTranslation } from '../../i18n/useTranslation';
+import { MIN_TARGET_SIZE } from '../../theme/metrics';
+import { FONT_FAMILIES } from '../../theme/typography';
+import { usePalette } from '../../theme/usePalette';
+
+interface SegmentsProps<Option> {
+  options: readonly Option[];
+  selected: Option;
+  getLabel: (option: Option) => string;
+  onSelect: (option: Option) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Segments<Option>({
+  options,
+  selected,
+  getLabel,
+  onSelect,
+  style,
+}: SegmentsProps<Option>): ReactElement {
+  const palette = usePalette();
+  const { t, language } = useTranslation();
+  const labels = options.map(getLabel);
+  // The weight is in the family name. Any other `fontWeight` makes Android use the system font.
+  const font = { color: palette.text, fontSize: 14, fontWeight: 'normal' } as const;
+  return (
+    <SegmentedControl
+      values={labels}
+      // On Android the library reads each segment's accessible name from its test id.
+      testIDS={labels}
+      accessibilityHintSeperator={t('common.segmentPosition')}
+      selectedIndex={options.indexOf(selected)}
+      onChange={({ nativeEvent }) => {
+        const option = options[nativeEvent.selectedSegmentIndex];
+        if (option !== undefined) onSelect(option);
+      }}
+      backgroundColor={palette.controlTrack}
+      tintColor={palette.controlThumb}
+      fontStyle={{ ...font, fontFamily: FONT_FAMILIES[language].medium }}
+      activeFontStyle={{ ...font, fontFamily: FONT_FAMILIES[language].bold }}
+      tabStyle={{ height: MIN_TARGET_SIZE }}
+      sliderStyle={{ borderRadius: 10, shadowOpacity: 0.08, elevation: 1 }}
+      style={[{ height: MIN_TARGET_SIZE, borderRadius: 12 }, style]}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { HomeRoute } from './HomeRoute';
+import type { RootStackParams } from './routes';
+import { getLargeTitleOptions } from '../components/ui/LargeTitle';
+import { AboutScreen } from '../features/settings/AboutScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { useTranslation } from '../i18n/useTranslation';
+import { FONT_FAMILIES } from '../theme/typography';
+import { usePalette } from '../theme/usePalette';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+function useNavigationTheme(): Theme {
+  const palette = usePalette();
+  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  return {
+    ...baseTheme,
+    colors: {
+      ...baseTheme.colors,
+      primary: palette.accentText,
+      background: palette.background,
+      card: palette.background,
+      text: palette.text,
+      border: palette.hairline,
+    },
+  };
+}
+
+export function RootNavigator({ onReady }: { onReady: () => void }): ReactElement {
+  const { t, language } = useTranslation();
+  const palette = usePalette();
+  const fonts = FONT_FAMILIES[language];
+  return (
+    <NavigationContainer theme={useNavigationTheme()} onReady={onReady}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShadowVisible: false,
+          headerTintColor: palette.text,
+          headerTitleAlign: 'center',
+          headerBackButtonDisplayMode: 'minimal',
+          headerTitleStyle: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize: 17 },
+          headerLargeTitleStyle: { fontFamily: fonts.black, fontWeight: 'normal', fontSize: 33 },
+          // From iOS 26 any horizontal drag would pop the screen, swipe rows and the model included.
+          fullScreenGestureEnabled: false,
+        }}
+      >
+        <Stack.Screen
+          name="Home"
+          component={HomeRoute}
+          options={{ title: 'Chalkdial', headerShown: false }}
+        />
+        <Stack.Screen
+          name="Settings"
+          getComponent={() => SettingsScreen}
+          options={getLargeTitleOptions(t('settings.title'))}
+        />
+        <Stack.Screen
+          name="About"
+          getComponent={() => AboutScreen}
+          options={{ title: t('settings.about.title') }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
