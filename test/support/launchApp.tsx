@@ -1,0 +1,45 @@
+import { act, render, screen } from '@testing-library/react-native';
+
+import { createFakeWeather } from '../../dev/fakeWeather';
+import { App } from '../../src/App';
+import { createMemoryStorage } from './memoryStorage';
+import { TEST_TIME } from './storedState';
+
+/** Advances the fake clock, and runs the promises and renders that fall due. */
+export async function advanceTime(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/**
+ * Starts the app on stand-ins. `stored` fills its storage, `weatherScenario` sets the fake
+ * weather, and any other option replaces the service of that name.
+ */
+export async function launchApp({
+  stored,
+  weatherScenario = 'clear',
+  time = TEST_TIME,
+  ...overrides
+} = {}) {
+  jest.setSystemTime(new Date(time));
+  const clock = { now: () => new Date() };
+  const services = {
+    clock,
+    storage: createMemoryStorage(stored),
+    system: { openSettings: jest.fn(async () => {}), openUrl: jest.fn(async () => {}) },
+    ...createFakeWeather(() => weatherScenario, clock.now),
+    ...overrides,
+  };
+  await renderApp(services);
+  return services;
+}
+
+/** Ends the running app without warning and starts it again on the same services. */
+export async function restartApp(services) {
+  screen.unmount();
+  await renderApp(services);
+}
+
+async function renderApp(services) {
+  render(<App services={services} />);
+  await advanceTime();
+}

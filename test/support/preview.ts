@@ -1,0 +1,40 @@
+import { serializeEntries, TEST_TIME } from './storedState';
+
+/** Opens the browser preview with `stored` in storage, and waits for the Mixer. */
+export async function openPreview(page, { stored = {}, weather = 'clear' } = {}) {
+  await page.addInitScript((entries) => {
+    if (localStorage.length > 0) return;
+    for (const [key, text] of entries) localStorage.setItem(key, text);
+  }, serializeEntries(stored));
+  await page.goto(`/?panel=hidden&now=${TEST_TIME}&weather=${weather}`);
+  await page.getByRole('slider').first().waitFor();
+}
+
+/** Returns functions that send real touch input. Each takes one point for each finger. */
+export async function createTouchInput(page) {
+  const session = await page.context().newCDPSession(page);
+  const dispatch = (type, points, timestamp) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.map((point, id) => ({ ...point, id })),
+      timestamp,
+    });
+  return {
+    press: (...points) => dispatch('touchStart', points),
+    move: (...points) => dispatch('touchMove', points),
+    lift: () => dispatch('touchEnd', []),
+
+    /** Moves one finger along `points`, 8 ms apart by event time, and lifts it in motion. */
+    async flick(points) {
+      const startSeconds = Date.now() / 1000;
+      for (const [index, point] of points.entries()) {
+        await dispatch(
+          index === 0 ? 'touchStart' : 'touchMove',
+          [point],
+          startSeconds + index * 0.008,
+        );
+      }
+      await dispatch('touchEnd', [], startSeconds + points.length * 0.008);
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { setUpTests } from 'react-native-reanimated';
+
+import { resetDevice } from './device';
+
+setUpTests();
+
+jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
+jest.mock('expo-localization', () => {
+  const { device } = jest.requireActual('./device');
+  return { getLocales: () => device.locales, useLocales: () => device.locales };
+});
+jest.mock('react-native-safe-area-context', () => {
+  const { device } = jest.requireActual('./device');
+  return {
+    ...jest.requireActual('react-native-safe-area-context'),
+    initialWindowMetrics: device.windowMetrics,
+  };
+});
+
+// The library's mock emits no events, and the app unmounts a sheet on them.
+jest.mock('@lodev09/react-native-true-sheet', () => {
+  const mock = jest.requireActual('@lodev09/react-native-true-sheet/mock');
+  class TrueSheet extends mock.TrueSheet {
+    dismiss = async () => {
+      this.props.onWillDismiss?.();
+      this.props.onDidDismiss?.();
+    };
+  }
+  return { ...mock, TrueSheet };
+});
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  resetDevice();
+});
