@@ -29,6 +29,7 @@ export function useAppStores(services: Services): Stores | null {
     if (!stores) return;
     // An English launch does not wait for these, but the language can change at any time.
     void Promise.allSettled([loadJapaneseFonts()]);
+    void stores.presets.getState().loadPresets();
     const subscription = AppState.addEventListener('change', (status) => {
       if (status !== 'active') stores.mixer.getState().saveMixer();
     });

@@ -70,3 +70,7 @@ export const PRODUCTS: Record<ProductId, Product> = {
 export function isBaseProduct(productId: ProductId): boolean {
   return PRODUCTS[productId].kind === 'base';
 }
+
+export function isProductId(text: string): text is ProductId {
+  return PRODUCT_IDS.some((productId) => productId === text);
+}

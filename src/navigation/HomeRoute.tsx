@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { BatchSheet } from '../features/batch/BatchSheet';
 import { MixerScreen, type MixerSheet } from '../features/mixer/MixerScreen';
+import { SavePresetSheet } from '../features/presets/SavePresetSheet';
 import { UndoToast } from '../features/weather/UndoToast';
 import { WeatherSheet } from '../features/weather/WeatherSheet';
 
@@ -14,6 +15,7 @@ export function HomeRoute(): ReactElement {
       <MixerScreen onOpenSheet={(requested) => setSheet((current) => current ?? requested)} />
       {sheet === 'weather' ? <WeatherSheet onClosed={clearSheet} /> : <UndoToast />}
       {sheet === 'batch' && <BatchSheet onClosed={clearSheet} />}
+      {sheet === 'savePreset' && <SavePresetSheet onClosed={clearSheet} />}
     </>
   );
 }

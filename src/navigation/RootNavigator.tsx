@@ -6,6 +6,9 @@ import { useColorScheme } from 'react-native';
 import { HomeRoute } from './HomeRoute';
 import type { RootStackParams } from './routes';
 import { getLargeTitleOptions } from '../components/ui/LargeTitle';
+import { ImportHost } from '../features/presets/import/ImportHost';
+import { OpenFileButton } from '../features/presets/import/OpenFileButton';
+import { PresetsScreen } from '../features/presets/PresetsScreen';
 import { AboutScreen } from '../features/settings/AboutScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { useTranslation } from '../i18n/useTranslation';
@@ -54,6 +57,14 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
           options={{ title: 'Chalkdial', headerShown: false }}
         />
         <Stack.Screen
+          name="Presets"
+          getComponent={() => PresetsScreen}
+          options={{
+            ...getLargeTitleOptions(t('presets.title')),
+            headerRight: () => <OpenFileButton />,
+          }}
+        />
+        <Stack.Screen
           name="Settings"
           getComponent={() => SettingsScreen}
           options={getLargeTitleOptions(t('settings.title'))}
@@ -64,6 +75,7 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
           options={{ title: t('settings.about.title') }}
         />
       </Stack.Navigator>
+      <ImportHost />
     </NavigationContainer>
   );
 }

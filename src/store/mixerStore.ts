@@ -14,7 +14,7 @@ const loadedPresetSchema = z.object({
   mix: mixSchema,
 });
 
-export type LoadedPreset = z.infer<typeof loadedPresetSchema>;
+type LoadedPreset = z.infer<typeof loadedPresetSchema>;
 
 interface MixerSnapshot {
   conditions: Conditions;
@@ -30,7 +30,7 @@ export interface MixerState extends MixerSnapshot {
   /** Changes one input in memory only. Call `saveMixer` when the gesture ends. */
   setCondition: (key: ConditionKey, value: ConditionValue) => void;
   saveMixer: () => void;
-  loadPreset: (conditions: Conditions, preset: LoadedPreset) => void;
+  loadPreset: (conditions: Conditions, preset: LoadedPreset | null) => void;
   unloadPreset: () => void;
   applyWeather: (weather: WeatherConditions, undoExpiresAt: number) => void;
   undoWeather: () => void;

@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, render, screen } from '@testing-library/react-native';
 
 import { createFakeWeather } from '../../dev/fakeWeather';
 import { App } from '../../src/App';
+import { createFakePresetFiles } from './fakePresetFiles';
 import { createMemoryStorage } from './memoryStorage';
 import { TEST_TIME } from './storedState';
 
@@ -24,6 +27,8 @@ export async function launchApp({
   const clock = { now: () => new Date() };
   const services = {
     clock,
+    createId: randomUUID,
+    presetFiles: createFakePresetFiles(),
     storage: createMemoryStorage(stored),
     system: { openSettings: jest.fn(async () => {}), openUrl: jest.fn(async () => {}) },
     ...createFakeWeather(() => weatherScenario, clock.now),

@@ -38,3 +38,15 @@ export async function createTouchInput(page) {
     },
   };
 }
+
+/** Chooses a file through the "Open file" button of the presets list. */
+export async function openFileInPreview(page, content, buttonName = 'Open file') {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: buttonName }).tap();
+  const file = {
+    name: 'blend.tpp',
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  };
+  await (await fileChooser).setFiles(file);
+}

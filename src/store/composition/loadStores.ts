@@ -6,12 +6,14 @@ import type { Services } from '../../services/services';
 import { createStoredValueLoader } from '../../services/storage/storedValue';
 import { loadMixerStore, type MixerState } from '../mixerStore';
 import { loadPreferencesStore, type PreferencesState } from '../preferencesStore';
+import { createPresetsStore, type PresetsState } from '../presetsStore';
 import { loadProductsStore, type ProductsState } from '../productsStore';
 import { createToastStore, type ToastState } from '../toastStore';
 
 export interface Stores {
   mixer: StoreApi<MixerState>;
   preferences: StoreApi<PreferencesState>;
+  presets: StoreApi<PresetsState>;
   products: StoreApi<ProductsState>;
   toast: StoreApi<ToastState>;
 }
@@ -33,5 +35,8 @@ export async function loadStores(services: Services, regionCode: string): Promis
     if (state.enabledProductIds !== previous.enabledProductIds) mixer.getState().unloadPreset();
   });
 
-  return { mixer, preferences, products, toast };
+  // The first screen does not need the presets, so they are read after launch.
+  const presets = createPresetsStore(services);
+
+  return { mixer, preferences, presets, products, toast };
 }

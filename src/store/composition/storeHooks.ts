@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { MixerState } from '../mixerStore';
 import type { PreferencesState } from '../preferencesStore';
+import type { PresetsState } from '../presetsStore';
 import type { ProductsState } from '../productsStore';
 import type { ToastState } from '../toastStore';
 import type { Stores } from './loadStores';
@@ -21,6 +22,10 @@ export function useMixerStore<Slice>(selector: (state: MixerState) => Slice): Sl
 
 export function usePreferencesStore<Slice>(selector: (state: PreferencesState) => Slice): Slice {
   return useStore(useStores().preferences, selector);
+}
+
+export function usePresetsStore<Slice>(selector: (state: PresetsState) => Slice): Slice {
+  return useStore(useStores().presets, selector);
 }
 
 export function useProductsStore<Slice>(selector: (state: ProductsState) => Slice): Slice {

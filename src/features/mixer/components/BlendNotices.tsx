@@ -8,6 +8,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
 import { StatusMessage } from '../../../components/ui/StatusMessage';
 import { Touchable } from '../../../components/ui/Touchable';
+import { isBaseProduct } from '../../../domain/catalog';
 import { NO_BASE_WARNING, type Mix } from '../../../domain/mix';
 import { isOnDampRock } from '../../../domain/mixRules';
 import { formatProductNames } from '../../../i18n/formatProductNames';
@@ -38,7 +39,7 @@ export function useBlendNotices(mix: Mix): BlendNoticeState {
     productWarning = t('mixer.disabledInPreset', {
       products: formatProductNames(disabledProductIds, t),
     });
-  } else if (mix.warnings.includes(NO_BASE_WARNING)) {
+  } else if (mix.warnings.includes(NO_BASE_WARNING) && !enabledProductIds.some(isBaseProduct)) {
     productWarning = t('mixer.noBase');
   }
   const height = (productWarning ? MIN_TARGET_SIZE : 0) + (isRockDamp ? NOTICE_HEIGHT : 0);

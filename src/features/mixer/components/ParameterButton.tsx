@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import type { DimensionValue } from 'react-native';
 
-import { AppText } from '../../../components/ui/AppText';
+import { ConditionText } from '../../../components/shared/ConditionText';
 import { Touchable } from '../../../components/ui/Touchable';
 import type { ConditionKey } from '../../../domain/conditions';
-import { isMeasurementKey } from '../../../domain/parameters';
 import { formatCondition } from '../../../i18n/formatCondition';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useUnits } from '../../../store/composition/derivedHooks';
@@ -16,7 +14,7 @@ interface ParameterButtonProps {
   parameterKey: ConditionKey;
   /** A "cell" belongs to the Mixer's summary, a "chip" to the Lab's strip. */
   variant: 'cell' | 'chip';
-  width: DimensionValue;
+  width?: number;
 }
 
 /** Shows one input and selects it for editing. */
@@ -34,7 +32,6 @@ export function ParameterButton({
   const valueText = formatCondition(key, value, units, t);
   const isChip = variant === 'chip';
   const selectedColor = isChip ? 'onFill' : 'accentText';
-  const maxFontScale = isChip ? CHROME_MAX_FONT_SCALE : undefined;
 
   return (
     <Touchable
@@ -48,20 +45,12 @@ export function ParameterButton({
         isSelected && (isChip ? styles.selectedChip : styles.selectedCell),
       ]}
     >
-      <AppText
-        variant={isMeasurementKey(key) ? 'figureBody' : 'bodyStrong'}
-        color={isSelected ? selectedColor : 'text'}
-        maxFontSizeMultiplier={maxFontScale}
-      >
-        {valueText}
-      </AppText>
-      <AppText
-        variant="label"
-        color={isSelected ? selectedColor : 'textSecondary'}
-        maxFontSizeMultiplier={maxFontScale}
-      >
-        {t(`conditions.shortNames.${key}`)}
-      </AppText>
+      <ConditionText
+        conditionKey={key}
+        value={value}
+        color={isSelected ? selectedColor : undefined}
+        maxFontScale={isChip ? CHROME_MAX_FONT_SCALE : undefined}
+      />
     </Touchable>
   );
 }
