@@ -22,6 +22,8 @@ import { PACK_FRAGMENT_SHADER, SHADOW_FRAGMENT_SHADER, VERTEX_SHADER } from './s
 const PIVOT_HEIGHT = 0.48;
 const CAMERA_DISTANCE = 3.6;
 const FIELD_OF_VIEW_DEGREES = 19;
+// Zooming converges on the label, this far below the pivot.
+const ZOOM_FOCUS_DROP = 0.17;
 // The depth buffer has 16 bits on Android, so the clipping planes stay close to the model.
 const DEPTH_RADIUS = 1;
 const FOOTPRINT_MAX_HEIGHT = 0.03;
@@ -109,6 +111,7 @@ export function createStudio(model: Object3D, texture: Texture): Studio {
       turntable.rotation.y = yaw;
       root.rotation.x = pitch;
       camera.zoom = zoom;
+      camera.position.y = -ZOOM_FOCUS_DROP * (1 - 1 / zoom);
       camera.updateProjectionMatrix();
       fadeWidth.value = BASE_FADE_WIDTH + FADE_WIDTH_PER_ZOOM * (zoom - 1);
     },
