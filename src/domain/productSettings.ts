@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { PRODUCT_IDS, type ProductId } from './catalog';
 
+export const MIN_COMPARE_COUNT = 2;
 export const MAX_PIN_COUNT = 4;
 
 const productSettingSchema = z.object({

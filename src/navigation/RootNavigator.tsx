@@ -6,9 +6,13 @@ import { useColorScheme } from 'react-native';
 import { HomeRoute } from './HomeRoute';
 import type { RootStackParams } from './routes';
 import { getLargeTitleOptions } from '../components/ui/LargeTitle';
+import { PRODUCTS } from '../domain/catalog';
 import { ImportHost } from '../features/presets/import/ImportHost';
 import { OpenFileButton } from '../features/presets/import/OpenFileButton';
 import { PresetsScreen } from '../features/presets/PresetsScreen';
+import { CompareScreen } from '../features/products/CompareScreen';
+import { ProductDetailScreen } from '../features/products/ProductDetailScreen';
+import { ProductsScreen } from '../features/products/ProductsScreen';
 import { AboutScreen } from '../features/settings/AboutScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { useTranslation } from '../i18n/useTranslation';
@@ -63,6 +67,25 @@ export function RootNavigator({ onReady }: { onReady: () => void }): ReactElemen
             ...getLargeTitleOptions(t('presets.title')),
             headerRight: () => <OpenFileButton />,
           }}
+        />
+        <Stack.Screen
+          name="Products"
+          getComponent={() => ProductsScreen}
+          options={getLargeTitleOptions(t('products.title'))}
+        />
+        <Stack.Screen
+          name="ProductDetail"
+          getComponent={() => ProductDetailScreen}
+          options={({ route: { params } }) => ({
+            title: PRODUCTS[params.productId].name,
+            headerTitle: '',
+            headerStyle: { backgroundColor: palette.productTint[params.productId] },
+          })}
+        />
+        <Stack.Screen
+          name="Compare"
+          getComponent={() => CompareScreen}
+          options={{ title: t('products.compare.title') }}
         />
         <Stack.Screen
           name="Settings"

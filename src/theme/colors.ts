@@ -26,6 +26,8 @@ export interface Palette {
   toastDanger: string;
   shadow: string;
   highlight: string;
+  /** The strength of the `highlight` glow behind a product. */
+  spotlightOpacity: number;
   dialBezel: string;
   dialBezelText: string;
   dialKnurl: string;
@@ -58,6 +60,7 @@ export const LIGHT_PALETTE: Palette = {
   toastDanger: '#FF9189',
   shadow: '#000000',
   highlight: '#FFFFFF',
+  spotlightOpacity: 0.9,
   dialBezel: '#1C1C1E',
   dialBezelText: '#B8B8BD',
   dialKnurl: '#505055',
@@ -103,6 +106,7 @@ export const DARK_PALETTE: Palette = {
   toastDanger: '#FF9189',
   shadow: '#000000',
   highlight: '#FFFFFF',
+  spotlightOpacity: 0.16,
   dialBezel: '#343437',
   dialBezelText: '#C2C2C7',
   dialKnurl: '#606066',
@@ -116,14 +120,14 @@ export const DARK_PALETTE: Palette = {
     boost: '#D58580',
   },
   productTint: {
-    black: '#414146',
+    black: '#353539',
     v3: '#263838',
     'zero-tt': '#283541',
     'super-b': '#3D3128',
-    'high-garage': '#323628',
+    'high-garage': '#313527',
     boost: '#3D2D2D',
   },
 };
 
 /** The palette roles that are a single colour. */
-export type ColorRole = Exclude<keyof Palette, 'product' | 'productTint'>;
+export type ColorRole = Exclude<keyof Palette, 'product' | 'productTint' | 'spotlightOpacity'>;

@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+
 const DEFAULT_LOCALES = [{ languageCode: 'en', regionCode: 'DE' }];
 
 /** What the mocked native modules report. A test changes it before it launches the app. */
@@ -9,6 +11,12 @@ export const device = {
   },
 };
 
+export function setFontScale(fontScale) {
+  const metrics = { ...device.windowMetrics.frame, scale: 3, fontScale };
+  Dimensions.set({ window: metrics, screen: metrics });
+}
+
 export function resetDevice() {
+  setFontScale(1);
   device.locales = DEFAULT_LOCALES;
 }

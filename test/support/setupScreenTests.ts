@@ -5,6 +5,7 @@ import { resetDevice } from './device';
 setUpTests();
 
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
+jest.mock('../../src/services/haptics');
 jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
 jest.mock('expo-localization', () => {
   const { device } = jest.requireActual('./device');
@@ -30,7 +31,17 @@ jest.mock('@lodev09/react-native-true-sheet', () => {
   return { ...mock, TrueSheet };
 });
 
+// Jest has no GL. The browser tests cover the viewer; here a test calls its callbacks.
+jest.mock('../../src/features/products/viewer/ProductModelViewer', () => {
+  const { createElement } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
+  return {
+    ProductModelViewer: (props) => createElement(View, { ...props, testID: 'product-model' }),
+  };
+});
+
 beforeEach(() => {
   jest.useFakeTimers();
+  jest.clearAllMocks();
   resetDevice();
 });

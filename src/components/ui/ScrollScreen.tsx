@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, ScrollView, type ViewStyle } from 'react-native';
+import { Platform, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, SECTION_GAP } from '../../theme/metrics';
@@ -18,6 +18,8 @@ export function useScreenContentStyle(bottomClearance = 0): ViewStyle {
 
 interface ScrollScreenProps {
   children: ReactNode;
+  /** Spans the full width above the content. */
+  hero?: ReactNode;
   gap?: number;
   /** Extra space after the content, for a floating button. */
   bottomClearance?: number;
@@ -26,16 +28,15 @@ interface ScrollScreenProps {
 /** The scrolling body of a screen under a native header. */
 export function ScrollScreen({
   children,
+  hero,
   gap = SECTION_GAP,
   bottomClearance,
 }: ScrollScreenProps): ReactElement {
   const contentStyle = useScreenContentStyle(bottomClearance);
   return (
-    <ScrollView
-      contentInsetAdjustmentBehavior="automatic"
-      contentContainerStyle={[contentStyle, { gap }]}
-    >
-      {children}
+    <ScrollView contentInsetAdjustmentBehavior="automatic">
+      {hero}
+      <View style={[contentStyle, { gap }]}>{children}</View>
     </ScrollView>
   );
 }

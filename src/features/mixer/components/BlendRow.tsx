@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
 
+import { ProductTile } from '../../../components/shared/ProductTile';
 import { AppText } from '../../../components/ui/AppText';
 import { Touchable } from '../../../components/ui/Touchable';
 import { PRODUCTS, type ProductId } from '../../../domain/catalog';
 import { getMixReasons } from '../../../domain/mixExplanation';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useMixerStore, useProductsStore } from '../../../store/composition/storeHooks';
-import { MIN_TARGET_SIZE } from '../../../theme/metrics';
+import { MIN_TARGET_SIZE, RADIUS } from '../../../theme/metrics';
 import { SETTLE_DURATION_MS, useTransformTransition } from '../../../theme/motion';
 import { defineStyles, usePalette } from '../../../theme/usePalette';
 import type { BlendDensity } from '../mixerLayout';
@@ -82,29 +83,35 @@ export function BlendRow({
       onPress={() => navigation.navigate('ProductDetail', { productId })}
       style={[styles.row, styles[density]]}
     >
-      <View style={styles.line}>
-        <View style={density === 'regular' ? styles.inlineText : styles.stackedText}>
-          <AppText variant={variants.name}>{name}</AppText>
-          {!isTwoColumn && reason}
-        </View>
-        <AppText variant={variants.figure}>
-          {percent}
-          <AppText variant="figureSmall" color="textSecondary">
-            {' %'}
+      {density === 'spacious' && <ProductTile productId={productId} style={styles.tile} />}
+      <View style={[styles.share, isTwoColumn && styles.tightShare]}>
+        <View style={styles.line}>
+          <View style={density === 'regular' ? styles.inlineText : styles.stackedText}>
+            <AppText variant={variants.name}>{name}</AppText>
+            {!isTwoColumn && reason}
+          </View>
+          <AppText variant={variants.figure}>
+            {percent}
+            <AppText variant="figureSmall" color="textSecondary">
+              {' %'}
+            </AppText>
           </AppText>
-        </AppText>
+        </View>
+        <ShareBar productId={productId} percent={percent} />
+        {isTwoColumn && reason}
       </View>
-      <ShareBar productId={productId} percent={percent} />
-      {isTwoColumn && reason}
     </Touchable>
   );
 }
 
 const useStyles = defineStyles((palette) => ({
-  row: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
-  spacious: { flexGrow: 1, gap: 8 },
-  regular: { flexGrow: 1, gap: 4, paddingBottom: 4 },
+  row: { minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center' },
+  spacious: { flexGrow: 1, gap: 14, paddingBottom: 10 },
+  regular: { flexGrow: 1, paddingBottom: 4 },
   twoColumn: { width: '47%' },
+  tile: { width: '26%', alignSelf: 'stretch', borderRadius: RADIUS.control },
+  share: { flex: 1, gap: 6 },
+  tightShare: { gap: 0 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   inlineText: {
     flex: 1,

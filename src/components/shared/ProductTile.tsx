@@ -1,0 +1,38 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { ProductId } from '../../domain/catalog';
+import { usePalette } from '../../theme/usePalette';
+import { PRODUCT_PHOTOS } from './productPhotos';
+
+interface ProductTileProps {
+  productId: ProductId;
+  isDimmed?: boolean;
+  /** Must give the tile its size. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** A product's front photo on its tinted ground. */
+export function ProductTile({
+  productId,
+  isDimmed = false,
+  style,
+}: ProductTileProps): ReactElement {
+  const backgroundColor = usePalette().productTint[productId];
+  return (
+    <View aria-hidden style={[styles.tile, { backgroundColor }, style]}>
+      <Image
+        source={PRODUCT_PHOTOS[productId].front}
+        contentFit="contain"
+        style={[styles.photo, isDimmed && styles.dimmed]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { overflow: 'hidden' },
+  photo: { position: 'absolute', top: '4%', bottom: '2%', left: 0, right: 0 },
+  dimmed: { opacity: 0.35 },
+});
