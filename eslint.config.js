@@ -37,7 +37,7 @@ const importZones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['build', 'android', 'ios', '**/.expo'] },
+  { ignores: ['build', 'android', 'ios', '**/.expo', '**/dist'] },
   expoConfig,
   {
     rules: {

@@ -9,6 +9,11 @@ function createPlatformProject(platform) {
     roots: ['src', 'test'],
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: {
+      // Metro takes this entry's "react-native" field, whose worklets are not yet compiled.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transform: {
       '\\.[jt]sx?$': ['babel-jest', { caller }],
       '\\.glb$': 'jest-expo/src/preset/assetFileTransformer.js',

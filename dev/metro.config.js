@@ -1,8 +1,3 @@
-const path = require('node:path');
-
 const { createMetroConfig } = require('../scripts/createMetroConfig');
 
-const config = createMetroConfig(__dirname);
-config.watchFolders = [path.dirname(__dirname)];
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

@@ -1,8 +1,11 @@
+const path = require('node:path');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
-/** Returns the Metro config that the production and the development project root share. */
+/** Returns the Metro config for a project root in this repository. All roots share one install. */
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [path.dirname(__dirname)];
   config.resolver.assetExts.push('glb');
   // Inline requires defer each module to its first use, which keeps other screens out of launch.
   config.transformer.getTransformOptions = async () => ({

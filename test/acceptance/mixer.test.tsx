@@ -1,11 +1,6 @@
 import { launchApp } from '../support/launchApp';
-import {
-  CHOICE_DEGREES,
-  getWheelPoint,
-  pressFinger,
-  readBlend,
-  turnToChoice,
-} from '../support/mixerActions';
+import { getWheelPoint, pressFinger, readBlend, turnToChoice } from '../support/mixerActions';
+import { CHOICE_DEGREES } from '../support/wheelPoints';
 
 test('check 1: a fresh install in spring shows Black 50 % and V3 50 %', async () => {
   await launchApp();

@@ -7,7 +7,7 @@ const PHONES = [
   { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
   { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
 ];
-const SETTLE_MS = 700;
+const SETTLE_MS = 500;
 
 /**
  * Captures each scene in both themes, languages and phone sizes into build/screenshots.
@@ -25,7 +25,10 @@ export function captureScenes(scenes) {
             const session = await page.context().newCDPSession(page);
             await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
             await openPreview(page, { stored: { 'language.v1': language, ...stored }, weather });
-            const tap = (label) => page.getByRole('button', { name: label }).last().tap();
+            const tap = async (name) => {
+              await page.getByRole('button', { name }).last().tap();
+              await page.waitForTimeout(SETTLE_MS);
+            };
             await act?.({ page, t: TRANSLATORS[language], tap });
             await page.waitForTimeout(SETTLE_MS);
             await page.screenshot({ path: `build/screenshots/${fileName}.png` });

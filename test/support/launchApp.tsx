@@ -8,6 +8,9 @@ import { createFakePresetFiles } from './fakePresetFiles';
 import { createMemoryStorage } from './memoryStorage';
 import { TEST_TIME } from './storedState';
 
+// Presets load after the first screen, one timer tick for each batch.
+const PRESET_LOADING_MS = 30;
+
 /** Advances the fake clock, and runs the promises and renders that fall due. */
 export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -47,4 +50,5 @@ export async function restartApp(services) {
 async function renderApp(services) {
   render(<App services={services} />);
   await advanceTime();
+  await advanceTime(PRESET_LOADING_MS);
 }

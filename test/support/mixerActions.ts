@@ -3,13 +3,10 @@ import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { getPolarPoint } from '../../src/features/mixer/polar';
-import {
-  getValueStepDegrees,
-  getWheelGeometry,
-  PARAMETER_STEP_DEGREES,
-} from '../../src/features/mixer/wheel/wheelGeometry';
+import { PARAMETER_STEP_DEGREES } from '../../src/features/mixer/wheel/wheelGeometry';
 import { advanceTime } from './launchApp';
+import { readLabel } from './userActions';
+import { CHOICE_DEGREES, getRingPoint } from './wheelPoints';
 
 const FRAME_MS = 17;
 const COAST_MS = 800;
@@ -31,14 +28,9 @@ const CHOICES = {
   'Damp rock': ['No', 'Yes'],
 };
 
-export const CHOICE_DEGREES = getValueStepDegrees(0, false);
-export const HUMIDITY_DEGREES = getValueStepDegrees(101, true);
-
 /** Returns the blend on screen, in the Mixer or the Lab, as percentages by product name. */
 export function readBlend() {
-  const labels = screen
-    .queryAllByTestId(/^(blend-row|spoke-label)$/)
-    .map((row) => row.props['aria-label'] ?? row.props.accessibilityLabel);
+  const labels = screen.queryAllByTestId(/^(blend-row|spoke-label)$/).map(readLabel);
   return Object.fromEntries(
     labels
       .map((label) => /^(.+?)(?:, |、)(\d+)%$/.exec(label))
@@ -49,10 +41,9 @@ export function readBlend() {
 /** Returns the eight inputs on screen, by parameter name. */
 export function readConditions() {
   return Object.fromEntries(
-    PARAMETER_NAMES.map((name) => {
-      const { props } = screen.getByRole('button', { name: new RegExp(`^${name}: `) });
-      return (props['aria-label'] ?? props.accessibilityLabel).split(': ');
-    }),
+    PARAMETER_NAMES.map((name) =>
+      readLabel(screen.getByLabelText(new RegExp(`^${name}: `))).split(': '),
+    ),
   );
 }
 
@@ -60,13 +51,8 @@ export function readSelectedParameter() {
   return screen.getByRole('adjustable', { name: 'Condition to set' }).props['aria-valuetext'];
 }
 
-/** Returns the point of the wheel on `ring` ("outer", "inner" or "hub"), `degrees` from the marker. */
 export function getWheelPoint(ring, degrees) {
-  const { width, height } = StyleSheet.flatten(screen.getByTestId('wheel').props.style);
-  const { centerX, outerRadius, valueRadius, hubRadius } = getWheelGeometry(width, height);
-  const radius = { outer: valueRadius + 25, inner: valueRadius - 35, hub: hubRadius - 25 }[ring];
-  const { x, y } = getPolarPoint(radius, degrees);
-  return { x: centerX + x, y: outerRadius + y };
+  return getRingPoint(StyleSheet.flatten(screen.getByTestId('wheel').props.style), ring, degrees);
 }
 
 /** Puts a finger down on the wheel or the ruler. Unlike `fireGestureHandler`, it can stay down. */

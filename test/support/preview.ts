@@ -1,12 +1,19 @@
 import { serializeEntries, TEST_TIME } from './storedState';
 
-/** Opens the browser preview with `stored` in storage, and waits for the Mixer. */
-export async function openPreview(page, { stored = {}, weather = 'clear' } = {}) {
+export const PREVIEW_PATH = `/?panel=hidden&now=${TEST_TIME}`;
+
+/** Fills the storage of the page's next document, unless it already holds something. */
+export async function seedStorage(page, stored) {
   await page.addInitScript((entries) => {
     if (localStorage.length > 0) return;
     for (const [key, text] of entries) localStorage.setItem(key, text);
   }, serializeEntries(stored));
-  await page.goto(`/?panel=hidden&now=${TEST_TIME}&weather=${weather}`);
+}
+
+/** Opens the browser preview with `stored` in storage, and waits for the Mixer. */
+export async function openPreview(page, { stored = {}, weather = 'clear' } = {}) {
+  await seedStorage(page, stored);
+  await page.goto(`${PREVIEW_PATH}&weather=${weather}`);
   await page.getByRole('slider').first().waitFor();
 }
 
@@ -23,6 +30,12 @@ export async function createTouchInput(page) {
     press: (...points) => dispatch('touchStart', points),
     move: (...points) => dispatch('touchMove', points),
     lift: () => dispatch('touchEnd', []),
+
+    /** Moves one finger along `points` and leaves it down. */
+    async drag([firstPoint, ...points]) {
+      await dispatch('touchStart', [firstPoint]);
+      for (const point of points) await dispatch('touchMove', [point]);
+    },
 
     /** Moves one finger along `points`, 8 ms apart by event time, and lifts it in motion. */
     async flick(points) {

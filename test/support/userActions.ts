@@ -1,10 +1,12 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { advanceTime } from './launchApp';
 
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+  // A sheet comes after the screen that it covers.
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
   await advanceTime();
 }
 
@@ -33,4 +35,14 @@ export async function goBack() {
   const topScreen = screen.UNSAFE_root.findAll((node) => node.type === 'RNSScreen').at(-1);
   fireEvent(topScreen, 'dismissed', { nativeEvent: { dismissCount: 1 } });
   await advanceTime();
+}
+
+export async function leaveForeground() {
+  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
+  act(() => listeners.forEach(([, listener]) => listener('background')));
+  await advanceTime();
+}
+
+export function readLabel({ props }) {
+  return props['aria-label'] ?? props.accessibilityLabel;
 }

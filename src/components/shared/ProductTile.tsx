@@ -9,6 +9,8 @@ import { PRODUCT_PHOTOS } from './productPhotos';
 interface ProductTileProps {
   productId: ProductId;
   isDimmed?: boolean;
+  /** The space above the photo. */
+  topInset?: number;
   /** Must give the tile its size. */
   style: StyleProp<ViewStyle>;
 }
@@ -17,6 +19,7 @@ interface ProductTileProps {
 export function ProductTile({
   productId,
   isDimmed = false,
+  topInset = 6,
   style,
 }: ProductTileProps): ReactElement {
   const backgroundColor = usePalette().productTint[productId];
@@ -25,7 +28,7 @@ export function ProductTile({
       <Image
         source={PRODUCT_PHOTOS[productId].front}
         contentFit="contain"
-        style={[styles.photo, isDimmed && styles.dimmed]}
+        style={[styles.photo, { top: topInset }, isDimmed && styles.dimmed]}
       />
     </View>
   );
@@ -33,6 +36,6 @@ export function ProductTile({
 
 const styles = StyleSheet.create({
   tile: { overflow: 'hidden' },
-  photo: { position: 'absolute', top: '4%', bottom: '2%', left: 0, right: 0 },
+  photo: { position: 'absolute', bottom: 2, left: 0, right: 0 },
   dimmed: { opacity: 0.35 },
 });

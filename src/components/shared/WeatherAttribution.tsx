@@ -32,6 +32,6 @@ export function WeatherAttribution(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  link: { minHeight: MIN_TARGET_SIZE, paddingTop: 2 },
   text: { textDecorationLine: 'underline' },
 });

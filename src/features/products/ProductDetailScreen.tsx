@@ -78,16 +78,16 @@ export function ProductDetailScreen({
           accessibilityRole="header"
           variant="label"
           color="textSecondary"
-          style={styles.useCasesTitle}
+          style={styles.scenariosTitle}
         >
           {t('products.useCases')}
         </AppText>
         {t(`products.catalog.${productId}.useCases`)
           .split('\n')
-          .map((useCase) => (
-            <View key={useCase} style={styles.row}>
+          .map((scenario) => (
+            <View key={scenario} style={styles.row}>
               <ProductDot productId={productId} />
-              <AppText style={styles.useCase}>{useCase}</AppText>
+              <AppText style={styles.scenario}>{scenario}</AppText>
             </View>
           ))}
       </ScrollScreen>
@@ -106,6 +106,6 @@ const styles = StyleSheet.create({
   },
   titleRow: { paddingTop: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  useCasesTitle: { paddingTop: GUTTER },
-  useCase: { flex: 1 },
+  scenariosTitle: { paddingTop: GUTTER },
+  scenario: { flex: 1 },
 });

@@ -34,6 +34,7 @@ function ShareBar({ productId, percent }: ShareProps): ReactElement {
   return (
     <View style={styles.track}>
       <Animated.View
+        testID="share-bar"
         style={[
           styles.fill,
           transition,

@@ -61,7 +61,7 @@ export function PresetCard({ preset, onLoad, onCommand }: PresetCardProps): Reac
   const badges = preset.source === 'imported' ? [t('presets.imported')] : [];
 
   return (
-    <Card>
+    <Card testID="preset-row">
       <ReanimatedSwipeable
         overshootRight={false}
         childrenContainerStyle={styles.front}

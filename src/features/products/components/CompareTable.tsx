@@ -72,7 +72,11 @@ export function CompareTable({ productIds, onUnpin }: CompareTableProps): ReactE
               onPress={() => navigation.navigate('ProductDetail', { productId: id })}
               style={styles.product}
             >
-              <ProductTile productId={id} style={[styles.tile, isNarrow && styles.narrowTile]} />
+              <ProductTile
+                productId={id}
+                topInset={isNarrow ? 26 : 8}
+                style={[styles.tile, isNarrow && styles.narrowTile]}
+              />
               <AppText variant={isNarrow ? 'captionStrong' : 'bodyStrong'}>{name}</AppText>
             </Touchable>
             <PinButton productId={id} isPinned onToggle={onUnpin} style={styles.pin} />
@@ -92,7 +96,9 @@ export function CompareTable({ productIds, onUnpin }: CompareTableProps): ReactE
             renderCell={({ id, ratings }) => (
               <>
                 <RatingFigure score={ratings[key]} />
-                <RatingPips productId={id} score={ratings[key]} />
+                <View style={styles.pips}>
+                  <RatingPips productId={id} score={ratings[key]} />
+                </View>
               </>
             )}
           />
@@ -129,6 +135,7 @@ const styles = StyleSheet.create({
   cell: { flex: 1, gap: 4 },
   product: { gap: 8 },
   tile: { height: 140, borderRadius: RADIUS.control },
-  narrowTile: { height: 112 },
+  narrowTile: { height: 118 },
+  pips: { maxWidth: 110, paddingRight: 8 },
   pin: { position: 'absolute', top: -6, right: -6 },
 });

@@ -112,11 +112,11 @@ export function WeatherReport({ reading }: { reading: WeatherReading }): ReactEl
           )}
         </View>
         <Divider />
-        <View style={styles.splitRow}>
-          <WeatherAttribution />
+        <View style={styles.credits}>
           <AppText variant="footnote" color="textSecondary">
             {t('weather.notStored')}
           </AppText>
+          <WeatherAttribution />
         </View>
       </View>
     </>
@@ -127,6 +127,7 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 14, paddingVertical: 4 },
   tile: { alignItems: 'center', gap: 6 },
   measurement: { alignItems: 'center' },
+  credits: { paddingTop: 14, marginBottom: -12 },
   dewPoint: { gap: 8, paddingVertical: 13 },
   splitRow: {
     flexDirection: 'row',
