@@ -11,21 +11,12 @@ import {
   SOFT_INK,
   type Context,
 } from './print';
-import { RATING_KEYS, type Product, type ProductId } from '../../src/domain/catalog';
+import { RATING_KEYS, type Product } from '../../src/domain/catalog';
+import { products as strings } from '../../src/i18n/en/products';
 
 export const LABEL_HEIGHT = 500;
 const MAX_RATING = 5;
 const CAPTION = { family: 'Mono', size: 19, color: SOFT_INK, tracking: 0.06 } as const;
-
-/** One printed line for each entry. */
-const BEST_FOR: Record<ProductId, string[]> = {
-  black: ['Thin skin,', 'dry days'],
-  v3: ['Thick or sweaty skin,', 'damp rock'],
-  'zero-tt': ['Cold days,', 'damp winter rock'],
-  'super-b': ['Sweaty skin,', 'wind'],
-  'high-garage': ['Hot, humid days'],
-  boost: ['Hot days'],
-};
 
 function drawRule(context: Context, width: number, y: number): void {
   fillBox(context, RULE_INK, [-width / 2, y, width, 2]);
@@ -94,7 +85,8 @@ export function drawBackLabel(context: Context, product: Product, width: number)
   });
   drawRule(context, width, 88);
 
-  const bestFor = BEST_FOR[product.id];
+  // The line breaks after each comma.
+  const bestFor = strings.catalog[product.id].bestFor.split(/(?<=,) /);
   const bestForTop = bestFor.length > 1 ? 122 : 136;
   drawText(context, 'BEST FOR', left, bestForTop, CAPTION);
   bestFor.forEach((line, index) =>

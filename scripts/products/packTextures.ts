@@ -50,6 +50,11 @@ function drawSeals(context: Context, product: Product): void {
   fillBox(context, sealColor, [0, 0, PANEL_WIDTH, topHeight]);
   for (let y = 9; y <= topHeight; y += 8) fillBox(context, crimpColor, [0, y, PANEL_WIDTH, 2.5]);
 
+  // The pale cut edge of the film outlines a dark pouch on a dark ground.
+  context.strokeStyle = mixProductColor(product, PAPER, 0.26);
+  context.lineWidth = 9;
+  context.strokeRect(0, 0, PANEL_WIDTH, 2 * UNITS);
+
   const tearColor = mixProductColor(product, PAPER, 0.45);
   for (let x = sideWidth + 10; x < PANEL_WIDTH - sideWidth - 14; x += 16) {
     fillBox(context, tearColor, [x, getPanelY(POUCH.notchV) - 1, 8, 2]);

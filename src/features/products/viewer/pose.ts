@@ -12,8 +12,9 @@ export interface Pose {
 /** The pose of the front photo, and the viewer's initial pose. */
 export const FRONT_POSE: Pose = { yaw: -0.11, pitch: 0.15, zoom: 1 };
 
-export const PITCH_RANGE = { min: -0.45, max: 0.5 };
-export const ZOOM_RANGE = { min: 1, max: 1.7 };
+export const PITCH_RANGE = { min: -0.28, max: 0.45 };
+// At the maximum the pouch is as wide as the viewer, so only its top and bottom leave the frame.
+export const ZOOM_RANGE = { min: 1, max: 1.55 };
 
 // Radians for a drag across the whole viewer at zoom 1.
 const YAW_PER_SIDE = 1.4 * Math.PI;

@@ -23,14 +23,14 @@ const PIVOT_HEIGHT = 0.48;
 const CAMERA_DISTANCE = 3.6;
 const FIELD_OF_VIEW_DEGREES = 19;
 // Zooming converges on the label, this far below the pivot.
-const ZOOM_FOCUS_DROP = 0.17;
+const ZOOM_FOCUS_DROP = 0.2;
 // The depth buffer has 16 bits on Android, so the clipping planes stay close to the model.
 const DEPTH_RADIUS = 1;
 const FOOTPRINT_MAX_HEIGHT = 0.03;
 const SHADOW_PLANE_SIZE = 1.2;
 // Edge fade widths in clip space. At zoom 1 the fade lies outside the pack.
 const BASE_FADE_WIDTH = 0.06;
-const FADE_WIDTH_PER_ZOOM = 0.2;
+const FADE_WIDTH_PER_ZOOM = 0.36;
 
 type ModelPart = Mesh<BufferGeometry, MeshStandardMaterial>;
 type Uniform = { value: number };

@@ -23,11 +23,9 @@ const EDGE_FADE = /* glsl */ `
   uniform float fadeWidth;
   varying vec4 vClipPosition;
 
-  // Returns an opacity that falls from 1 to 0 over the last fadeWidth before the canvas edge.
+  // Returns an opacity that falls from 1 to 0 within fadeWidth of the top and bottom edges.
   float getEdgeOpacity() {
-    vec2 edgeDistance = 1.0 - abs(vClipPosition.xy / vClipPosition.w);
-    vec2 opacity = smoothstep(0.0, fadeWidth, edgeDistance);
-    return opacity.x * opacity.y;
+    return smoothstep(0.0, fadeWidth, 1.0 - abs(vClipPosition.y / vClipPosition.w));
   }
 `;
 
@@ -44,9 +42,9 @@ export const PACK_FRAGMENT_SHADER = /* glsl */ `
   const float MIPMAP_BIAS = -0.5;
 
   float getDiffuseLight(vec3 normal) {
-    float ambient = 0.22 + 0.1 * normal.y;
-    float key = 0.88 * max(dot(normal, normalize(vec3(-0.56, 0.42, 0.7))), 0.0);
-    float fill = 0.18 * max(dot(normal, normalize(vec3(0.75, 0.05, 0.65))), 0.0);
+    float ambient = 0.21 + 0.1 * normal.y;
+    float key = 0.87 * max(dot(normal, normalize(vec3(-0.56, 0.42, 0.7))), 0.0);
+    float fill = 0.2 * max(dot(normal, normalize(vec3(0.75, 0.05, 0.65))), 0.0);
     float floorOcclusion = mix(0.72, 1.0, smoothstep(0.0, 0.14, vModelPosition.y));
     return (ambient + key + fill) * floorOcclusion;
   }
@@ -62,8 +60,8 @@ export const PACK_FRAGMENT_SHADER = /* glsl */ `
   float getSpecularLight(vec3 normal, vec3 toCamera) {
     vec3 reflection = reflect(-toCamera, normal);
     vec2 ray = vec2(atan(reflection.x, reflection.z), asin(clamp(reflection.y, -1.0, 1.0)));
-    float key = 4.2 * getSoftboxLight(ray, vec2(-1.05, 0.25), vec2(0.24, 0.85));
-    float fill = 1.3 * getSoftboxLight(ray, vec2(1.35, 0.1), vec2(0.14, 0.8));
+    float key = 4.8 * getSoftboxLight(ray, vec2(-1.05, 0.25), vec2(0.24, 0.85));
+    float fill = 1.8 * getSoftboxLight(ray, vec2(1.35, 0.1), vec2(0.14, 0.8));
     float rim = 1.5 * getSoftboxLight(vec2(abs(ray.x), ray.y), vec2(2.35, 0.1), vec2(0.25, 0.9));
     float ceiling = 1.3 * smoothstep(0.25, 1.0, reflection.y);
     float fresnel = 0.04 + 0.4 * pow(1.0 - clamp(dot(normal, toCamera), 0.0, 1.0), 4.0);
@@ -73,7 +71,9 @@ export const PACK_FRAGMENT_SHADER = /* glsl */ `
   void main() {
     vec3 normal = normalize(vNormal);
     vec3 albedo = texture2D(map, vUv, MIPMAP_BIAS).rgb;
-    float specular = getSpecularLight(normal, normalize(-vViewPosition));
+    // The highlight takes some of the surface's hue. A pure white one turns the colours grey.
+    vec3 hue = albedo / max(max(albedo.r, albedo.g), max(albedo.b, 1e-3));
+    vec3 specular = mix(vec3(1.0), hue, 0.5) * getSpecularLight(normal, normalize(-vViewPosition));
     vec3 diffuse = min(albedo * getDiffuseLight(normal), 1.0);
     // A screen blend adds the highlight without clipping the pale label.
     gl_FragColor = vec4(diffuse + specular * (1.0 - diffuse), 1.0);
