@@ -28,7 +28,7 @@ export default defineConfig({
   webServer: runningPreviewUrl
     ? undefined
     : {
-        command: `npm run build:preview && expo serve dev --port ${PORT}`,
+        command: `npm run build:preview && cd dev && expo serve --port ${PORT}`,
         port: PORT,
         timeout: 900_000,
       },

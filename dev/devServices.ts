@@ -1,8 +1,8 @@
-import { createDeviceServices } from '../src/services/deviceServices';
-import type { Services } from '../src/services/services';
 import { CLOCK_OFFSET_MS, IS_PREVIEW, useWeatherScenario } from './devOptions';
 import { createFakeWeather } from './fakeWeather';
 import { createPreviewPresetFiles } from './previewPresetFiles';
+import { createDeviceServices } from '../src/services/deviceServices';
+import type { Services } from '../src/services/services';
 
 async function showSettingsAlert(): Promise<void> {
   window.alert('A phone opens the system settings here.');

@@ -1,13 +1,13 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
+import { computeBatch, parseBatchGrams, stepBatchGrams } from './batch';
+import { computeMix } from './mix';
+import { sumValues } from './numbers';
 import {
   checkProperty,
   conditionsArbitrary,
   enabledProductsArbitrary,
 } from '../../test/support/arbitraries';
-import { computeBatch, parseBatchGrams, stepBatchGrams } from './batch';
-import { computeMix } from './mix';
-import { sumValues } from './numbers';
 
 const ITEMS = Object.entries({ black: 45, v3: 35, 'super-b': 7, 'high-garage': 10, boost: 3 }).map(
   ([productId, percent]) => ({ productId, percent }),

@@ -1,12 +1,12 @@
+import { isBaseProduct, PRODUCT_IDS } from './catalog';
+import { computeMix } from './mix';
+import { sumValues } from './numbers';
 import {
   checkProperty,
   conditionsArbitrary,
   enabledProductsArbitrary,
 } from '../../test/support/arbitraries';
 import { SPRING_CONDITIONS } from '../../test/support/storedState';
-import { isBaseProduct, PRODUCT_IDS } from './catalog';
-import { computeMix } from './mix';
-import { sumValues } from './numbers';
 
 function getPercents(overrides, disabled = []) {
   const enabled = PRODUCT_IDS.filter((id) => !disabled.includes(id));

@@ -1,7 +1,7 @@
-import { SPRING_CONDITIONS } from '../../test/support/storedState';
 import { PRODUCT_IDS } from './catalog';
 import { findNearestThreshold, getAddedProductsByStep, getMixReasons } from './mixExplanation';
 import { getStepConditions } from './parameters';
+import { SPRING_CONDITIONS } from '../../test/support/storedState';
 
 const METRIC = { tempUnit: 'C', windUnit: 'kmh' };
 

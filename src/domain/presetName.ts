@@ -1,4 +1,4 @@
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 export type PresetNameError = 'blank' | 'tooLong';
 

@@ -1,10 +1,10 @@
-import { storeProducts } from '../../test/support/storedState';
 import {
   addPin,
   getEnabledProductIds,
   getPinnedProductIds,
   productSettingsSchema,
 } from './productSettings';
+import { storeProducts } from '../../test/support/storedState';
 
 test('one invalid product setting resets no other', () => {
   const settings = productSettingsSchema.parse({

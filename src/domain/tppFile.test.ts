@@ -1,14 +1,14 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
+import { computeMix } from './mix';
+import { getPresetNameError, normalizePresetName } from './presetName';
+import { getTppFileName, parseTppFile, serializeTppFile } from './tppFile';
 import {
   checkProperty,
   conditionsArbitrary,
   enabledProductsArbitrary,
 } from '../../test/support/arbitraries';
 import { createTppText } from '../../test/support/storedState';
-import { computeMix } from './mix';
-import { getPresetNameError, normalizePresetName } from './presetName';
-import { getTppFileName, parseTppFile, serializeTppFile } from './tppFile';
 
 const CLEAN_TEXT = createTppText();
 const item = (productId, percent) => ({ productId, percent });

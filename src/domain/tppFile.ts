@@ -12,7 +12,7 @@ import { normalizePresetName, truncatePresetName } from './presetName';
 export const MAX_TPP_BYTES = 64 * 1024;
 const TPP_VERSION = 1;
 
-export type TppFailureReason = 'newerVersion' | 'tooLarge' | 'notPreset' | 'damaged';
+type TppFailureReason = 'newerVersion' | 'tooLarge' | 'notPreset' | 'damaged';
 
 export interface TppFile {
   /** Empty when the file's name is blank. */

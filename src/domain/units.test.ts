@@ -1,7 +1,7 @@
-import { SPRING_CONDITIONS } from '../../test/support/storedState';
 import { conditionsSchema } from './conditions';
 import { getStepPosition, getStepValues } from './parameters';
 import { DISPLAY_UNITS, formatMeasurement } from './units';
+import { SPRING_CONDITIONS } from '../../test/support/storedState';
 
 const METRIC = { tempUnit: 'C', windUnit: 'kmh' };
 const IMPERIAL = { tempUnit: 'F', windUnit: 'mph' };

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { TranslationKey, TranslationValues } from '../i18n/translate';
 
-export interface ToastMessage {
+interface ToastMessage {
   tone: 'success' | 'error';
   textKey: TranslationKey;
   values?: TranslationValues;

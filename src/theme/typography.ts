@@ -47,7 +47,7 @@ function createTextStyles(language: Language) {
     figureDisplay: { fontFamily: mono, fontSize: 40, lineHeight: 46, letterSpacing: -1.5 },
     figureLarge: { fontFamily: mono, fontSize: 26, lineHeight: 32, letterSpacing: -1 },
     figure: { fontFamily: mono, fontSize: 20, lineHeight: 25, letterSpacing: -0.5 },
-    figureBody: { fontFamily: mono, fontSize: 15, lineHeight: 21, letterSpacing: -0.3 },
+    figureBody: { fontFamily: mono, fontSize: 15, lineHeight: 21, letterSpacing: -0.6 },
     figureSmall: { fontFamily: MONO_FAMILIES.regular, fontSize: 12, lineHeight: 16 },
   } satisfies Record<string, TextStyle>;
 }

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createFakeWeather, WEATHER_SCENARIOS } from '../../dev/fakeWeather';
 import { sumValues } from '../../src/domain/numbers';

@@ -1,6 +1,6 @@
+import { captureScenes } from './captureScenes';
 import { PRODUCT_IDS } from '../../src/domain/catalog';
 import { storeConditions, storeProducts } from '../support/storedState';
-import { captureScenes } from './captureScenes';
 
 const HUMID_DAY = {
   style: 'rock',

@@ -1,3 +1,4 @@
+import { captureScenes } from './captureScenes';
 import { createTouchInput, openFileInPreview } from '../support/preview';
 import {
   createPreset,
@@ -6,7 +7,6 @@ import {
   storePresets,
   storeProducts,
 } from '../support/storedState';
-import { captureScenes } from './captureScenes';
 
 const AUGUST = {
   name: 'August project',

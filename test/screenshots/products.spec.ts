@@ -1,5 +1,5 @@
-import { storeProducts } from '../support/storedState';
 import { captureScenes } from './captureScenes';
+import { storeProducts } from '../support/storedState';
 
 const FOUR_PINS = ['black', 'v3', 'high-garage', 'zero-tt'];
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { PRODUCT_IDS } from '../../src/domain/catalog';
 import { SEASONS, SKIN_TYPES, STYLES } from '../../src/domain/conditions';

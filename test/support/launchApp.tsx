@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { act, render, screen } from '@testing-library/react-native';
 
-import { createFakeWeather } from '../../dev/fakeWeather';
-import { App } from '../../src/App';
 import { createFakePresetFiles } from './fakePresetFiles';
 import { createMemoryStorage } from './memoryStorage';
 import { TEST_TIME } from './storedState';
+import { createFakeWeather } from '../../dev/fakeWeather';
+import { App } from '../../src/App';
 
 // Presets load after the first screen, one timer tick for each batch.
 const PRESET_LOADING_MS = 30;

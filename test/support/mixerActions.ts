@@ -3,10 +3,10 @@ import { DeviceEventEmitter, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { PARAMETER_STEP_DEGREES } from '../../src/features/mixer/wheel/wheelGeometry';
 import { advanceTime } from './launchApp';
 import { readLabel } from './userActions';
 import { CHOICE_DEGREES, getRingPoint } from './wheelPoints';
+import { PARAMETER_STEP_DEGREES } from '../../src/features/mixer/wheel/wheelGeometry';
 
 const FRAME_MS = 17;
 const COAST_MS = 800;

@@ -17,7 +17,7 @@ export function getPresetCard(name) {
   return screen.getAllByTestId('preset-card')[readPresetNames().indexOf(name)];
 }
 
-export async function submitPresetName(name) {
+async function submitPresetName(name) {
   await typeText('Preset name', name);
   await pressControl('Save');
 }

@@ -2,9 +2,9 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { PRODUCT_PHOTOS } from './productPhotos';
 import type { ProductId } from '../../domain/catalog';
 import { usePalette } from '../../theme/usePalette';
-import { PRODUCT_PHOTOS } from './productPhotos';
 
 interface ProductTileProps {
   productId: ProductId;

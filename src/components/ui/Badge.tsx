@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from './AppText';
 import type { TextVariant } from '../../theme/typography';
 import { defineStyles } from '../../theme/usePalette';
-import { AppText } from './AppText';
 
 export function Badge({
   text,

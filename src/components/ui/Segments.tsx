@@ -12,6 +12,8 @@ interface SegmentsProps<Option> {
   selected: Option;
   getLabel: (option: Option) => string;
   onSelect: (option: Option) => void;
+  /** Sets the labels in the Latin family in every language, as unit symbols need. */
+  isLatin?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,10 +22,12 @@ export function Segments<Option>({
   selected,
   getLabel,
   onSelect,
+  isLatin = false,
   style,
 }: SegmentsProps<Option>): ReactElement {
   const palette = usePalette();
   const { t, language } = useTranslation();
+  const families = FONT_FAMILIES[isLatin ? 'en' : language];
   const labels = options.map(getLabel);
   // The weight is in the family name. Any other `fontWeight` makes Android use the system font.
   const font = { color: palette.text, fontSize: 14, fontWeight: 'normal' } as const;
@@ -40,8 +44,8 @@ export function Segments<Option>({
       }}
       backgroundColor={palette.controlTrack}
       tintColor={palette.controlThumb}
-      fontStyle={{ ...font, fontFamily: FONT_FAMILIES[language].medium }}
-      activeFontStyle={{ ...font, fontFamily: FONT_FAMILIES[language].bold }}
+      fontStyle={{ ...font, fontFamily: families.medium }}
+      activeFontStyle={{ ...font, fontFamily: families.bold }}
       tabStyle={{ height: MIN_TARGET_SIZE }}
       sliderStyle={{ borderRadius: 10, shadowOpacity: 0.08, elevation: 1 }}
       style={[{ height: MIN_TARGET_SIZE, borderRadius: 12 }, style]}

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import type { Preset } from '../../domain/preset';
 import { DeletePresetSheet } from './components/DeletePresetSheet';
 import { PresetCard } from './components/PresetCard';
 import { PresetList } from './components/PresetList';
@@ -8,6 +7,7 @@ import { PresetMenuSheet } from './components/PresetMenuSheet';
 import { RenameCard } from './components/RenameCard';
 import type { PresetCommand } from './presetCommands';
 import { usePresetActions } from './usePresetActions';
+import type { Preset } from '../../domain/preset';
 
 export function PresetsScreen(): ReactElement {
   const { loadIntoMixer, sharePreset } = usePresetActions();

@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { BlendDigest } from './components/BlendDigest';
+import { PresetNameField } from './components/PresetNameField';
+import { getDefaultPresetName } from './presetText';
+import { usePresetActions } from './usePresetActions';
+import { usePresetWrite } from './usePresetWrite';
 import { ActionRow } from '../../components/ui/ActionRow';
 import { Button } from '../../components/ui/Button';
 import { Sheet, useSheet } from '../../components/ui/Sheet';
@@ -7,11 +12,6 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { useServices } from '../../services/ServicesContext';
 import { useCurrentMix } from '../../store/composition/derivedHooks';
 import { useMixerStore, usePresetsStore } from '../../store/composition/storeHooks';
-import { BlendDigest } from './components/BlendDigest';
-import { PresetNameField } from './components/PresetNameField';
-import { getDefaultPresetName } from './presetText';
-import { usePresetActions } from './usePresetActions';
-import { usePresetWrite } from './usePresetWrite';
 
 export function SavePresetSheet({ onClosed }: { onClosed: () => void }): ReactElement {
   const { t } = useTranslation();

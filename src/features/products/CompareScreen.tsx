@@ -2,6 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
+import { CompareTable } from './components/CompareTable';
+import { RatingsLegendSheet } from './components/RatingsLegendSheet';
+import { usePins } from './usePins';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
@@ -11,9 +14,6 @@ import { PRODUCTS } from '../../domain/catalog';
 import { MIN_COMPARE_COUNT } from '../../domain/productSettings';
 import { useTranslation } from '../../i18n/useTranslation';
 import { GUTTER } from '../../theme/metrics';
-import { CompareTable } from './components/CompareTable';
-import { RatingsLegendSheet } from './components/RatingsLegendSheet';
-import { usePins } from './usePins';
 
 const MIN_COLUMN_WIDTH = 80;
 

@@ -2,6 +2,14 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { EnableSwitch } from './components/EnableSwitch';
+import { PinButton } from './components/PinButton';
+import { ProductHero } from './components/ProductHero';
+import { RatingCard } from './components/RatingCard';
+import { RatingsLegendSheet } from './components/RatingsLegendSheet';
+import { ReplacePinSheet } from './components/ReplacePinSheet';
+import { formatPackSize } from './formatPackSize';
+import { usePins } from './usePins';
 import { ProductDot } from '../../components/shared/ProductDot';
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
@@ -11,14 +19,6 @@ import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { PRODUCTS, RATING_KEYS, type ProductId } from '../../domain/catalog';
 import { useTranslation } from '../../i18n/useTranslation';
 import { CHROME_MAX_FONT_SCALE, GUTTER } from '../../theme/metrics';
-import { EnableSwitch } from './components/EnableSwitch';
-import { PinButton } from './components/PinButton';
-import { ProductHero } from './components/ProductHero';
-import { RatingCard } from './components/RatingCard';
-import { RatingsLegendSheet } from './components/RatingsLegendSheet';
-import { ReplacePinSheet } from './components/ReplacePinSheet';
-import { formatPackSize } from './formatPackSize';
-import { usePins } from './usePins';
 
 export function ProductDetailScreen({
   route,

@@ -3,6 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ProductCard } from './components/ProductCard';
+import { ReplacePinSheet } from './components/ReplacePinSheet';
+import { usePins } from './usePins';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { LargeTitle } from '../../components/ui/LargeTitle';
@@ -18,9 +21,6 @@ import {
   FLOATING_SHADOW,
   GUTTER,
 } from '../../theme/metrics';
-import { ProductCard } from './components/ProductCard';
-import { ReplacePinSheet } from './components/ReplacePinSheet';
-import { usePins } from './usePins';
 
 const FILTERS = ['all', 'base', 'additive'] as const;
 

@@ -54,6 +54,7 @@ export function SettingsScreen(): ReactElement {
           <Segments
             options={TEMP_UNITS}
             selected={tempUnit}
+            isLatin
             getLabel={(unit) => DISPLAY_UNITS[unit].symbol}
             onSelect={(unit) => setPreference('tempUnit', unit)}
             style={{ width: segmentWidth * TEMP_UNITS.length }}
@@ -64,6 +65,7 @@ export function SettingsScreen(): ReactElement {
           <Segments
             options={WIND_UNITS}
             selected={windUnit}
+            isLatin
             getLabel={(unit) => DISPLAY_UNITS[unit].symbol}
             onSelect={(unit) => setPreference('windUnit', unit)}
             style={{ width: segmentWidth * WIND_UNITS.length, maxWidth: '100%' }}

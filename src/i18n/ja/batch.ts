@@ -13,8 +13,8 @@ export const batch: typeof english = {
   keepOut: 'バッグには入れない',
   noPowder: 'このブレンドには粉末がないため、計量は不要です。',
   errors: {
-    empty: '量を入力してください。%{grams} gで表示中です。',
-    notANumber: '80や12.5のように入力してください。%{grams} gで表示中です。',
-    outOfRange: '10〜1,000 gで入力してください。%{grams} gで表示中です。',
+    empty: '量を入力してください。%{grams} gで表示中。',
+    notANumber: '80や12.5のように入力してください。%{grams} gで表示中。',
+    outOfRange: '10〜1,000 gで入力してください。%{grams} gで表示中。',
   },
 };

@@ -31,6 +31,6 @@ export const mixer: typeof english = {
   noBase: 'ベースチョークが有効になっていません',
   noProduct: '製品を1つ以上有効にしてください',
   chooseProducts: '製品を選ぶ',
-  wetSandstone: '濡れた砂岩は欠けます。乾いてから登りましょう。',
+  wetSandstone: '濡れた砂岩は欠けます。登るのは乾燥後に。',
   disabledInPreset: 'オフになっている製品：%{products}',
 };

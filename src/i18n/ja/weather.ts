@@ -7,9 +7,9 @@ export const weather: typeof english = {
   updated: '%{time}時点・条件に反映しました',
   rain: '降水量',
   dewPoint: '露点',
-  condensation: '気温が露点に近く、岩が結露するおそれがあります。',
+  condensation: '露点に近く、岩が結露するかもしれません。',
   dampRockSet: '雨のため「湿った岩」をオンにしました。',
-  clamped: '%{name}がダイヤルの範囲外のため、%{value}に設定しました。',
+  clamped: '%{name}は範囲外のため%{value}にしました。',
   notStored: '位置情報は保存されません。',
   attribution: '気象データ：Open-Meteo.com',
   undo: '元に戻す',
@@ -18,8 +18,8 @@ export const weather: typeof english = {
   unchanged: '条件は変更されていません。',
   openSettings: '設定を開く',
   failures: {
-    locationOff: '位置情報がオフです。条件は手動で設定してください',
+    locationOff: '位置情報がオフです。\n条件は手動で設定してください',
     offline: '接続がありません',
-    unavailable: '天気を取得できません。もう一度お試しください',
+    unavailable: '天気を取得できません。\nもう一度お試しください',
   },
 };

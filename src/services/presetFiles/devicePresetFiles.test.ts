@@ -1,8 +1,8 @@
 import * as Linking from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 
-import { File, files, readUris } from '../../../test/support/fakeFileSystem';
 import { createDevicePresetFiles } from './devicePresetFiles';
+import { File, files, readUris } from '../../../test/support/fakeFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../../test/support/fakeFileSystem'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));

@@ -1,6 +1,6 @@
+import type { KeyValueStorage } from './keyValueStorage';
 import { parseJson } from '../../domain/json';
 import { presetSchema, type Preset } from '../../domain/preset';
-import type { KeyValueStorage } from './keyValueStorage';
 
 const KEY_PREFIX = 'preset.v1.';
 const READ_BATCH_SIZE = 100;

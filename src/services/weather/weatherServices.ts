@@ -1,6 +1,6 @@
 import type { WeatherReading } from '../../domain/weather';
 
-export interface Coordinates {
+interface Coordinates {
   latitude: number;
   longitude: number;
 }

@@ -109,6 +109,8 @@ const useStyles = defineStyles((palette) => ({
     fontSize,
     minHeight: 60,
     padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     textAlign: 'center',
     color: palette.text,
   },

@@ -19,7 +19,7 @@ import type { BlendDensity } from '../mixerLayout';
 const VARIANTS = {
   spacious: { name: 'heading', figure: 'figureDisplay', reason: 'caption' },
   regular: { name: 'bodyStrong', figure: 'figure', reason: 'caption' },
-  twoColumn: { name: 'captionStrong', figure: 'figure', reason: 'footnote' },
+  twoColumn: { name: 'captionStrong', figure: 'figureBody', reason: 'footnote' },
 } as const;
 
 interface ShareProps {
@@ -98,8 +98,8 @@ export function BlendRow({
             </AppText>
           </AppText>
         </View>
-        <ShareBar productId={productId} percent={percent} />
         {isTwoColumn && reason}
+        <ShareBar productId={productId} percent={percent} />
       </View>
     </Touchable>
   );
@@ -112,7 +112,7 @@ const useStyles = defineStyles((palette) => ({
   twoColumn: { width: '47%' },
   tile: { width: '26%', alignSelf: 'stretch', borderRadius: RADIUS.control },
   share: { flex: 1, gap: 6 },
-  tightShare: { gap: 0 },
+  tightShare: { gap: 0, paddingBottom: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   inlineText: {
     flex: 1,

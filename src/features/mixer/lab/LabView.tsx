@@ -13,7 +13,7 @@ import { ParameterChips } from './ParameterChips';
 import { Ruler } from './Ruler';
 import { SpokeDiagram } from './SpokeDiagram';
 
-const BOTTOM_PADDING = 6;
+const BOTTOM_PADDING = 12;
 
 function LabCharts({ width, height, onWeigh }: BlendViewProps): ReactElement {
   const mix = useCurrentMix();
@@ -28,7 +28,7 @@ function LabCharts({ width, height, onWeigh }: BlendViewProps): ReactElement {
       <SpokeDiagram
         mix={mix}
         width={width - 2 * GUTTER}
-        height={Math.max(176, chartsHeight - bottleHeight)}
+        height={Math.max(168, chartsHeight - bottleHeight)}
       />
       <View style={styles.bottleRow}>
         <Bottle mix={mix} height={bottleHeight} />

@@ -17,7 +17,7 @@ import { useStepMotion } from '../stepping/useStepMotion';
 import { snapToLabel, useValueScale, type ValueScale } from '../stepping/useValueScale';
 
 const MEASUREMENT_STEP_WIDTH = 9;
-const CHOICE_STEP_WIDTH = 90;
+const CHOICE_STEP_WIDTH = 72;
 const END_PADDING = 45;
 const MAX_OVERSHOOT_WIDTH = 36;
 const LABEL_HALF_WIDTH = 20;

@@ -16,6 +16,7 @@ export const LABEL_WIDTH = 104;
 /** How far the centre of a label lies beyond the rim. */
 export const LABEL_OFFSET = { x: 46, y: 16 };
 
+const INLINE_LABEL_WIDTH = 160;
 const BAR_WIDTH = 6;
 const TIP_SIZE = 12;
 
@@ -45,6 +46,7 @@ export function Spoke({
   const { name } = PRODUCTS[productId];
   const direction = getPolarPoint(1, degrees);
   const isVertical = Math.abs(direction.x) < 0.1;
+  const labelWidth = isVertical ? INLINE_LABEL_WIDTH : LABEL_WIDTH;
   const openDetail = (): void => navigation.navigate('ProductDetail', { productId });
 
   return (
@@ -85,7 +87,8 @@ export function Spoke({
           styles.label,
           isVertical && styles.inlineLabel,
           {
-            left: centerX + direction.x * (radius + LABEL_OFFSET.x) - LABEL_WIDTH / 2,
+            left: centerX + direction.x * (radius + LABEL_OFFSET.x) - labelWidth / 2,
+            width: labelWidth,
             top: centerY + direction.y * (radius + LABEL_OFFSET.y) - MIN_TARGET_SIZE / 2,
           },
         ]}
@@ -128,7 +131,6 @@ const styles = StyleSheet.create({
   },
   label: {
     position: 'absolute',
-    width: LABEL_WIDTH,
     height: MIN_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -12,7 +12,7 @@ import { LABEL_OFFSET, LABEL_WIDTH, Spoke } from './Spoke';
 import { useSpokeScale } from './useSpokeScale';
 
 const RING_FRACTIONS = [0.25, 0.5, 0.75, 1];
-const LABELLED_FRACTIONS = [0.5, 1];
+const MIN_RADIUS_FOR_TWO_LABELS = 90;
 const HUB_SIZE = 8;
 
 function getSpokeAngles(spokeCount: number): number[] {
@@ -39,6 +39,7 @@ function SpokeGrid({ radius, spokeCount, scalePercent }: SpokeGridProps): ReactE
   const palette = usePalette();
   // Midway between two spokes, on the right.
   const labelDegrees = ((Math.floor(spokeCount / 4) + 0.5) * 360) / spokeCount;
+  const labelledFractions = radius >= MIN_RADIUS_FOR_TWO_LABELS ? [0.5, 1] : [1];
   const guides = getSpokeAngles(spokeCount).map((degrees) => drawRadialLine(0, radius, degrees));
   return (
     <>
@@ -52,7 +53,7 @@ function SpokeGrid({ radius, spokeCount, scalePercent }: SpokeGridProps): ReactE
         />
       ))}
       <Path d={guides.join('')} stroke={palette.dialTick} strokeOpacity={0.4} />
-      {LABELLED_FRACTIONS.map((fraction) => {
+      {labelledFractions.map((fraction) => {
         const { x, y } = getPolarPoint(radius * fraction - 12, labelDegrees);
         return (
           <Text

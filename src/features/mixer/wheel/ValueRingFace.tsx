@@ -11,6 +11,22 @@ import { buildTickPaths } from '../stepping/scaleTicks';
 import type { ValueScale } from '../stepping/useValueScale';
 
 const TICK_INSET = 6;
+const DOT_INTERVAL_DEGREES = 3.3;
+
+/** Returns the dots that continue the graduation around the part of the ring without values. */
+function drawIdleDots(
+  { steps, isMeasurement }: ValueScale,
+  stepDegrees: number,
+  radius: number,
+): string {
+  const marginDegrees = isMeasurement ? DOT_INTERVAL_DEGREES : stepDegrees / 2;
+  const startDegrees = (steps.length - 1) * stepDegrees + marginDegrees;
+  const spanDegrees = 360 - marginDegrees - startDegrees;
+  const intervalCount = Math.round(spanDegrees / DOT_INTERVAL_DEGREES);
+  return Array.from({ length: intervalCount + 1 }, (_, index) =>
+    drawRadialLine(radius - 1, radius, startDegrees + (index * spanDegrees) / intervalCount),
+  ).join('');
+}
 
 interface ValueRingFaceProps {
   geometry: WheelGeometry;
@@ -29,6 +45,13 @@ export function ValueRingFace({ geometry, scale, stepDegrees }: ValueRingFacePro
 
   return (
     <>
+      <Path
+        d={drawIdleDots(scale, stepDegrees, tickRadius)}
+        stroke={palette.dialTick}
+        strokeOpacity={0.5}
+        strokeWidth={1.3}
+        strokeLinecap="round"
+      />
       {tickPaths.map((path, index) => (
         <Path key={index} {...path} strokeLinecap="round" />
       ))}

@@ -51,7 +51,7 @@ export function WheelReadout({ geometry, scale }: WheelReadoutProps): ReactEleme
         variant="footnote"
         color="textSecondary"
         allowFontScaling={false}
-        style={[styles.hint, { width: geometry.hubRadius * 1.44 }]}
+        style={[styles.hint, { width: geometry.hubRadius * 1.66, fontSize: isLarge ? 12 : 11 }]}
       >
         {hint}
       </AppText>

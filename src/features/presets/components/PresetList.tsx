@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { PresetListStatus } from './PresetListStatus';
 import { AppText } from '../../../components/ui/AppText';
 import { LargeTitle } from '../../../components/ui/LargeTitle';
 import { Notice } from '../../../components/ui/Notice';
@@ -9,7 +10,6 @@ import type { Preset } from '../../../domain/preset';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { usePresetsStore } from '../../../store/composition/storeHooks';
 import { CARD_GAP } from '../../../theme/metrics';
-import { PresetListStatus } from './PresetListStatus';
 
 interface PresetListProps {
   /** The preset whose name is being edited. Its card is kept above the keyboard. */

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { ImportSheet } from './ImportSheet';
 import type { OpenedFile } from '../../../services/presetFiles/presetFiles';
 import { useServices } from '../../../services/ServicesContext';
-import { ImportSheet } from './ImportSheet';
 
 /** Shows the import preview over any screen when a file is opened. A newer file replaces it. */
 export function ImportHost(): ReactElement | null {

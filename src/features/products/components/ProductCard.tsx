@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { EnableSwitch } from './EnableSwitch';
+import { PinButton } from './PinButton';
 import { ProductTile } from '../../../components/shared/ProductTile';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
@@ -9,8 +11,6 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { PRODUCTS, type ProductId } from '../../../domain/catalog';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useProductsStore } from '../../../store/composition/storeHooks';
-import { EnableSwitch } from './EnableSwitch';
-import { PinButton } from './PinButton';
 
 const PADDING = 12;
 

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RatingFigure, RatingPips } from './RatingPips';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
@@ -8,7 +9,6 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { PRODUCTS, type ProductId, type RatingKey } from '../../../domain/catalog';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { RADIUS } from '../../../theme/metrics';
-import { RatingFigure, RatingPips } from './RatingPips';
 
 export function RatingCard({
   productId,
