@@ -9,8 +9,8 @@ import { loadJapaneseFonts, loadLatinFonts } from './theme/fonts';
 
 // A font that fails to load falls back to the system's, which must not stop the launch.
 async function loadStoresAndFonts(services: Services): Promise<Stores> {
-  const locales = getLocales();
   const latinFonts = Promise.allSettled([loadLatinFonts()]);
+  const locales = getLocales();
   const stores = await loadStores(services, locales[0].regionCode ?? '');
   const language = resolveLanguage(stores.preferences.getState().language, locales);
   await Promise.allSettled([latinFonts, language === 'ja' && loadJapaneseFonts()]);

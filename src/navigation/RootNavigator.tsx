@@ -1,7 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
+import { use, type ReactElement } from 'react';
 
 import { HomeRoute } from './HomeRoute';
 import type { RootStackParams } from './routes';
@@ -17,13 +16,13 @@ import { AboutScreen } from '../features/settings/AboutScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { useTranslation } from '../i18n/useTranslation';
 import { FONT_FAMILIES } from '../theme/typography';
-import { usePalette } from '../theme/usePalette';
+import { IsDarkContext, usePalette } from '../theme/usePalette';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 function useNavigationTheme(): Theme {
   const palette = usePalette();
-  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const baseTheme = use(IsDarkContext) ? DarkTheme : DefaultTheme;
   return {
     ...baseTheme,
     colors: {

@@ -7,5 +7,8 @@ export const RADIUS = { card: 16, control: 12, capsule: 999 } as const;
 export const CARD_SHADOW = '0 1px 2px rgba(0, 0, 0, 0.04)';
 export const FLOATING_SHADOW = '0 6px 20px rgba(0, 0, 0, 0.22)';
 
+/** Leaves a touch that starts at a side of the screen to the system's back gesture. */
+export const EDGE_HIT_SLOP = { horizontal: -GUTTER };
+
 /** Text in fixed-height chrome scales up to this factor. All other text scales without a limit. */
 export const CHROME_MAX_FONT_SCALE = 1.3;

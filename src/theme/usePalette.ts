@@ -1,9 +1,13 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './colors';
 
+/** Lets the whole tree share one subscription to the system's colour scheme. */
+export const IsDarkContext = createContext(false);
+
 export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
+  return use(IsDarkContext) ? DARK_PALETTE : LIGHT_PALETTE;
 }
 
 /** Builds a style sheet for each palette once, and returns a hook that picks the current one. */
@@ -13,6 +17,6 @@ export function defineStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   const lightStyles = StyleSheet.create(buildStyles(LIGHT_PALETTE));
   const darkStyles = StyleSheet.create(buildStyles(DARK_PALETTE));
   return function useStyles() {
-    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+    return use(IsDarkContext) ? darkStyles : lightStyles;
   };
 }

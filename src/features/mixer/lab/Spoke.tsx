@@ -64,6 +64,7 @@ export function Spoke({
       >
         {/* The label below is the accessible control for the same action. */}
         <Pressable
+          accessible={false}
           aria-hidden
           tabIndex={-1}
           onPress={openDetail}

@@ -3,13 +3,11 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { StepMotion } from './useStepMotion';
-import { GUTTER } from '../../../theme/metrics';
+import { EDGE_HIT_SLOP } from '../../../theme/metrics';
 
 const DRAG_START_DISTANCE = 6;
 const MIN_FLICK_SPEED = 220;
 const VELOCITY_SAMPLE_SECONDS = 0.001;
-// Touches that start at the screen's edges belong to the system's back gesture.
-const EDGE_INSET = { horizontal: -GUTTER };
 
 /** One ring or ruler under a gesture. Points are relative to the gesture's view. */
 export interface GestureTrack {
@@ -35,7 +33,7 @@ export function useStepGesture(tracks: GestureTrack[], testId: string): Composed
     .withTestId(`${testId}-pan`)
     .maxPointers(1)
     .minDistance(DRAG_START_DISTANCE)
-    .hitSlop(EDGE_INSET)
+    .hitSlop(EDGE_HIT_SLOP)
     .onBegin(({ x, y }) => {
       'worklet';
       const trackIndex = tracks.findIndex((candidate) => candidate.containsPoint(x, y));

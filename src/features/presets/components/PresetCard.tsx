@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -17,33 +17,22 @@ import { defineStyles, usePalette } from '../../../theme/usePalette';
 import { PRESET_COMMANDS, type PresetCommand } from '../presetCommands';
 import { formatConditionSummary, formatMixShares, formatPresetDate } from '../presetText';
 
-/** Hidden from screen readers, which get the same commands as actions of the card. */
-function SwipeActions({
-  onCommand,
-}: {
-  onCommand: (command: PresetCommand) => void;
-}): ReactElement {
+const ACTION_WIDTH = 68;
+
+function SwipeActions({ onCommand }: { onCommand: (command: PresetCommand) => void }): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const { t } = useTranslation();
-  return (
-    <View aria-hidden style={styles.actions}>
-      {PRESET_COMMANDS.map(({ command, icon, fill }) => (
-        <View key={command} style={{ backgroundColor: palette[fill] }}>
-          <Touchable onPress={() => onCommand(command)} style={styles.action}>
-            <Icon name={icon} color="onFill" />
-            <AppText
-              variant="footnote"
-              color="onFill"
-              maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
-            >
-              {t(`presets.${command}`)}
-            </AppText>
-          </Touchable>
-        </View>
-      ))}
+  return PRESET_COMMANDS.map(({ command, icon, fill }) => (
+    <View key={command} style={{ backgroundColor: palette[fill] }}>
+      <Touchable onPress={() => onCommand(command)} style={styles.action}>
+        <Icon name={icon} color="onFill" />
+        <AppText variant="footnote" color="onFill" maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}>
+          {t(`presets.${command}`)}
+        </AppText>
+      </Touchable>
     </View>
-  );
+  ));
 }
 
 interface PresetCardProps {
@@ -56,6 +45,8 @@ export function PresetCard({ preset, onLoad, onCommand }: PresetCardProps): Reac
   const styles = useStyles();
   const { t } = useTranslation();
   const { clock } = useServices();
+  // The actions are half the cost of a row, so they mount with its first swipe.
+  const [wasSwiped, setWasSwiped] = useState(false);
   const date = formatPresetDate(new Date(preset.createdAt), clock.now(), t);
   const summary = formatConditionSummary(preset.conditions, useUnits(), t);
   const badges = preset.source === 'imported' ? [t('presets.imported')] : [];
@@ -63,15 +54,21 @@ export function PresetCard({ preset, onLoad, onCommand }: PresetCardProps): Reac
   return (
     <Card testID="preset-row">
       <ReanimatedSwipeable
+        onSwipeableOpenStartDrag={() => setWasSwiped(true)}
         overshootRight={false}
         childrenContainerStyle={styles.front}
         renderRightActions={(_progress, _translation, swipeable) => (
-          <SwipeActions
-            onCommand={(command) => {
-              swipeable.close();
-              onCommand(preset, command);
-            }}
-          />
+          // Screen readers get the same commands as actions of the card.
+          <View aria-hidden style={styles.actions}>
+            {wasSwiped && (
+              <SwipeActions
+                onCommand={(command) => {
+                  swipeable.close();
+                  onCommand(preset, command);
+                }}
+              />
+            )}
+          </View>
         )}
       >
         <Touchable
@@ -133,6 +130,6 @@ const useStyles = defineStyles((palette) => ({
   },
   name: { flex: 1, fontSize: 16 },
   summary: { flexWrap: 'wrap', alignItems: 'center', rowGap: 4, marginBottom: 8 },
-  actions: { flexDirection: 'row' },
-  action: { flex: 1, width: 68, alignItems: 'center', justifyContent: 'center', gap: 4 },
+  actions: { flexDirection: 'row', width: PRESET_COMMANDS.length * ACTION_WIDTH },
+  action: { flex: 1, width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 4 },
 }));

@@ -6,12 +6,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { importModelCanvas } from './importModelCanvas';
 import { createPoseController } from './poseController';
 import { usePoseGesture } from './usePoseGesture';
-import { ViewerErrorBoundary } from './ViewerErrorBoundary';
+import { ErrorBoundary } from '../../../components/ui/ErrorBoundary';
 import type { ProductId } from '../../../domain/catalog';
 
 const ModelCanvas = lazy(importModelCanvas);
 
-interface Props {
+interface ProductModelViewerProps {
   productId: ProductId;
   /** The side of the square, in points. */
   size: number;
@@ -22,7 +22,12 @@ interface Props {
 }
 
 /** The product's 3D pack on a transparent square. A drag rotates it and a pinch zooms it. */
-export function ProductModelViewer({ productId, size, onReady, onError }: Props): ReactElement {
+export function ProductModelViewer({
+  productId,
+  size,
+  onReady,
+  onError,
+}: ProductModelViewerProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const [controller] = useState(() => createPoseController(isMotionReduced));
   const gesture = usePoseGesture(controller, size);
@@ -30,8 +35,8 @@ export function ProductModelViewer({ productId, size, onReady, onError }: Props)
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View testID="product-model" collapsable={false} style={{ width: size, height: size }}>
-        <View pointerEvents="none" style={{ flex: 1 }}>
-          <ViewerErrorBoundary key={productId} onError={onError}>
+        <View style={{ flex: 1, pointerEvents: 'none' }}>
+          <ErrorBoundary key={productId} onError={onError}>
             <Suspense>
               <ModelCanvas
                 productId={productId}
@@ -40,7 +45,7 @@ export function ProductModelViewer({ productId, size, onReady, onError }: Props)
                 onError={onError}
               />
             </Suspense>
-          </ViewerErrorBoundary>
+          </ErrorBoundary>
         </View>
       </View>
     </GestureDetector>

@@ -6,12 +6,12 @@ const evaluateBundle = bundleForPhone(`
   export const importLoader = () => import('./src/features/products/viewer/loadStudio');
 `);
 
-it('imports three and fiber although process.emitWarning is missing', async () => {
+test('imports three and fiber although process.emitWarning is missing', async () => {
   const canvasModule = await evaluateBundle().importModelCanvas();
   expect(typeof canvasModule.default).toBe('function');
 });
 
-it.each(PRODUCT_IDS)('loads the model of %s with a texture file for expo-gl', async (id) => {
+test.each(PRODUCT_IDS)('loads the model of %s with a texture file for expo-gl', async (id) => {
   const { loadStudio } = await evaluateBundle({ emitWarning() {} }).importLoader();
   const { root } = await loadStudio(id);
   const { map } = root.getObjectByProperty('isMesh', true).material.uniforms;

@@ -1,20 +1,20 @@
 import { FRONT_POSE, PITCH_RANGE, rotatePose, ZOOM_RANGE, zoomPose } from './pose';
 
 describe('rotatePose', () => {
-  it('turns the front to the right on a rightward drag', () => {
+  test('turns the front to the right on a rightward drag', () => {
     expect(rotatePose(FRONT_POSE, 0.1, 0).yaw).toBeGreaterThan(FRONT_POSE.yaw);
   });
 
-  it('reaches the back within one drag across the viewer', () => {
+  test('reaches the back within one drag across the viewer', () => {
     expect(rotatePose(FRONT_POSE, 0.8, 0).yaw - FRONT_POSE.yaw).toBeGreaterThan(Math.PI);
   });
 
-  it('turns a zoomed pack less for the same drag', () => {
+  test('turns a zoomed pack less for the same drag', () => {
     const zoomedPose = zoomPose(FRONT_POSE, 1.5);
     expect(rotatePose(zoomedPose, 0.2, 0).yaw).toBeLessThan(rotatePose(FRONT_POSE, 0.2, 0).yaw);
   });
 
-  it.each([
+  test.each([
     [5, PITCH_RANGE.max],
     [-5, PITCH_RANGE.min],
   ])('limits the pitch for a vertical drag of %d', (deltaY, expectedPitch) => {
@@ -23,11 +23,11 @@ describe('rotatePose', () => {
 });
 
 describe('zoomPose', () => {
-  it('multiplies successive factors', () => {
+  test('multiplies successive factors', () => {
     expect(zoomPose(zoomPose(FRONT_POSE, 1.2), 1.25).zoom).toBeCloseTo(1.5);
   });
 
-  it.each([
+  test.each([
     [10, ZOOM_RANGE.max],
     [0.1, ZOOM_RANGE.min],
   ])('limits the zoom for a factor of %d', (factor, expectedZoom) => {

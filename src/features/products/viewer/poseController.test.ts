@@ -11,20 +11,20 @@ function createFlickedController({ isMotionReduced = false } = {}) {
   return controller;
 }
 
-it('coasts in the direction of a flick', () => {
+test('coasts in the direction of a flick', () => {
   const controller = createFlickedController();
   advanceFor(controller, 0.5);
   expect(controller.getPose().yaw).toBeGreaterThan(FRONT_POSE.yaw + 1);
 });
 
-it('comes to rest within two seconds of any flick', () => {
+test('comes to rest within two seconds of any flick', () => {
   const controller = createPoseController(false);
   controller.release(-1000);
   advanceFor(controller, 2);
   expect(controller.isAnimating()).toBe(false);
 });
 
-it('coasts equally far at 30 and 120 frames per second', () => {
+test('coasts equally far at 30 and 120 frames per second', () => {
   const [slowYaw, fastYaw] = [30, 120].map((frameRate) => {
     const controller = createFlickedController();
     advanceFor(controller, 0.5, frameRate);
@@ -33,34 +33,37 @@ it('coasts equally far at 30 and 120 frames per second', () => {
   expect(slowYaw).toBeCloseTo(fastYaw);
 });
 
-it('does not skip the coast when the first frame follows an idle period', () => {
+test('does not skip the coast when the first frame follows an idle period', () => {
   const controller = createFlickedController();
   controller.advance(60);
   expect(controller.isAnimating()).toBe(true);
 });
 
-it('keeps its pose once the coast is stopped', () => {
+test('keeps its pose once the coast is stopped', () => {
   const controller = createFlickedController();
   controller.stopAnimation();
   advanceFor(controller, 1);
   expect(controller.getPose()).toEqual(FRONT_POSE);
 });
 
-it('does not coast when motion is reduced', () => {
+test('does not coast when motion is reduced', () => {
   const controller = createFlickedController({ isMotionReduced: true });
   advanceFor(controller, 1);
   expect(controller.getPose()).toEqual(FRONT_POSE);
 });
 
-it.each([false, true])('restores the pitch on release (reduced motion: %s)', (isMotionReduced) => {
-  const controller = createPoseController(isMotionReduced);
-  controller.dragBy(0, 0.2);
-  controller.release(0);
-  advanceFor(controller, 1);
-  expect(controller.getPose()).toEqual(FRONT_POSE);
-});
+test.each([false, true])(
+  'restores the pitch on release (reduced motion: %s)',
+  (isMotionReduced) => {
+    const controller = createPoseController(isMotionReduced);
+    controller.dragBy(0, 0.2);
+    controller.release(0);
+    advanceFor(controller, 1);
+    expect(controller.getPose()).toEqual(FRONT_POSE);
+  },
+);
 
-it('requests no frame for a tap on a model at rest', () => {
+test('requests no frame for a tap on a model at rest', () => {
   const controller = createPoseController(false);
   const listener = jest.fn();
   controller.subscribe(listener);

@@ -1,13 +1,11 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
 import type { PoseController } from './poseController';
-import { GUTTER } from '../../../theme/metrics';
+import { EDGE_HIT_SLOP } from '../../../theme/metrics';
 
 // A drag rotates the model when it starts sideways. Otherwise it scrolls the page.
 const ROTATE_START_DISTANCE = 8;
 const SCROLL_START_DISTANCE = 12;
-// Touches that start at the screen's edges belong to the system's back gesture.
-const EDGE_INSET = { horizontal: -GUTTER };
 
 /** Drag and pinch for a viewer of `size` points. They run on the JavaScript thread, as three does. */
 export function usePoseGesture(controller: PoseController, size: number): ComposedGesture {
@@ -16,7 +14,7 @@ export function usePoseGesture(controller: PoseController, size: number): Compos
     .maxPointers(1)
     .activeOffsetX([-ROTATE_START_DISTANCE, ROTATE_START_DISTANCE])
     .failOffsetY([-SCROLL_START_DISTANCE, SCROLL_START_DISTANCE])
-    .hitSlop(EDGE_INSET)
+    .hitSlop(EDGE_HIT_SLOP)
     .onBegin(() => controller.stopAnimation())
     .onChange(({ changeX, changeY }) => controller.dragBy(changeX / size, changeY / size))
     .onFinalize(({ velocityX }, wasDragged) =>

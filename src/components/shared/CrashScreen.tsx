@@ -1,5 +1,4 @@
-import * as SplashScreen from 'expo-splash-screen';
-import { Component, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '../../i18n/useTranslation';
@@ -8,7 +7,7 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { StatusMessage } from '../ui/StatusMessage';
 
-function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+export function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={{ flex: 1, backgroundColor: usePalette().background }}>
@@ -26,22 +25,4 @@ function CrashScreen({ onRetry }: { onRetry: () => void }): ReactElement {
       />
     </View>
   );
-}
-
-/** Replaces a tree that threw with a message. Retrying mounts the tree again. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
-  state = { hasError: false };
-
-  static getDerivedStateFromError(): { hasError: boolean } {
-    return { hasError: true };
-  }
-
-  componentDidCatch(): void {
-    SplashScreen.hide();
-  }
-
-  render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
-    return <CrashScreen onRetry={() => this.setState({ hasError: false })} />;
-  }
 }
