@@ -58,7 +58,17 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
       'no-console': 'error',
-      'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'navigator', 'Intl'],
+      'no-restricted-globals': [
+        'error',
+        '__DEV__',
+        'window',
+        'document',
+        'navigator',
+        'Intl',
+        'fetch',
+        'XMLHttpRequest',
+        'WebSocket',
+      ],
     },
   },
   {

@@ -29,6 +29,7 @@ export default defineConfig({
     ? undefined
     : {
         command: `npm run build:preview && cd dev && expo serve --port ${PORT}`,
+        env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
         port: PORT,
         timeout: 900_000,
       },

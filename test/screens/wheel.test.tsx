@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { BlendRow } from '../../src/features/mixer/components/BlendRow';
-import { ValueRingFace } from '../../src/features/mixer/wheel/ValueRingFace';
 import { playStepHaptic } from '../../src/services/haptics';
 import { advanceTime, launchApp } from '../support/launchApp';
 import {
@@ -73,12 +73,12 @@ describe('dragging', () => {
     expect(storage.setItem).toHaveBeenCalledTimes(1);
   });
 
-  test('a step that leaves the blend the same renders neither its rows nor the ring', async () => {
+  test('a step that leaves the blend the same renders neither its rows nor the gesture', async () => {
     await launchOnHumidity();
     const finger = await holdInnerRing(5);
     const getStaticElements = () => [
       ...screen.UNSAFE_getAllByType(BlendRow),
-      ...screen.UNSAFE_getAllByType(ValueRingFace),
+      ...screen.UNSAFE_getAllByType(GestureDetector),
     ];
     const propsBefore = getStaticElements().map((element) => element.props);
     await finger.moveTo(getWheelPoint('inner', -HUMIDITY_DEGREES));

@@ -20,9 +20,14 @@ export function PresetsScreen(): ReactElement {
     if (command === 'rename') setEditedPresetId(preset.id);
   }
 
+  // A slow write can finish after the user has moved on to another preset's name.
+  function finishEditing(presetId: string): void {
+    setEditedPresetId((currentId) => (currentId === presetId ? null : currentId));
+  }
+
   function renderPreset(preset: Preset): ReactElement {
     if (preset.id === editedPresetId)
-      return <RenameCard preset={preset} onFinished={() => setEditedPresetId(null)} />;
+      return <RenameCard preset={preset} onFinished={() => finishEditing(preset.id)} />;
     return (
       <PresetCard
         preset={preset}

@@ -13,12 +13,12 @@ export function useUndoCountdown(expiresAt: number): number {
   const [nowMs, setNowMs] = useState(() => clock.now().getTime());
 
   useEffect(() => {
-    const timer = setInterval(() => {
-      const currentMs = clock.now().getTime();
-      if (currentMs >= expiresAt) discardUndo();
-      else setNowMs(currentMs);
-    }, TICK_INTERVAL_MS);
-    return () => clearInterval(timer);
+    const tickTimer = setInterval(() => setNowMs(clock.now().getTime()), TICK_INTERVAL_MS);
+    const expiryTimer = setTimeout(discardUndo, expiresAt - clock.now().getTime());
+    return () => {
+      clearInterval(tickTimer);
+      clearTimeout(expiryTimer);
+    };
   }, [clock, discardUndo, expiresAt]);
 
   return Math.max(0, expiresAt - nowMs);

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 
 import { useMixerStore, usePreferencesStore, useProductsStore } from './storeHooks';
 import { computeMix, type Mix } from '../../domain/mix';
@@ -7,7 +7,7 @@ import type { Units } from '../../domain/units';
 export function useUnits(): Units {
   const tempUnit = usePreferencesStore((state) => state.tempUnit);
   const windUnit = usePreferencesStore((state) => state.windUnit);
-  return { tempUnit, windUnit };
+  return useMemo(() => ({ tempUnit, windUnit }), [tempUnit, windUnit]);
 }
 
 /** Returns the loaded preset's mix or the computed one. An equal mix causes no render. */

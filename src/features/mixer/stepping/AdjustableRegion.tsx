@@ -5,7 +5,7 @@ import { selectStep, useParameterControl, useValueControl, type StepControl } fr
 import { formatCondition } from '../../../i18n/formatCondition';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { useUnits } from '../../../store/composition/derivedHooks';
-import { useMixerStore } from '../../../store/composition/storeHooks';
+import { useMixerStore, useStores } from '../../../store/composition/storeHooks';
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -26,10 +26,12 @@ function AdjustableRegion({
   valueText,
   style,
 }: AdjustableRegionProps): ReactElement {
-  function adjust({ nativeEvent }: AccessibilityActionEvent): void {
-    const { storedPosition } = control;
-    if (nativeEvent.actionName === 'increment') selectStep(control, Math.floor(storedPosition) + 1);
-    if (nativeEvent.actionName === 'decrement') selectStep(control, Math.ceil(storedPosition) - 1);
+  const { mixer } = useStores();
+
+  function adjustStep({ nativeEvent }: AccessibilityActionEvent): void {
+    const position = control.getPosition(mixer.getState());
+    if (nativeEvent.actionName === 'increment') selectStep(control, Math.floor(position) + 1);
+    if (nativeEvent.actionName === 'decrement') selectStep(control, Math.ceil(position) - 1);
   }
 
   return (
@@ -39,7 +41,7 @@ function AdjustableRegion({
       aria-label={label}
       aria-valuetext={valueText}
       accessibilityActions={ACTIONS}
-      onAccessibilityAction={adjust}
+      onAccessibilityAction={adjustStep}
       style={style}
     />
   );

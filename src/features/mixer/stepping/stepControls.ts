@@ -1,15 +1,17 @@
+import { useCallback } from 'react';
+
 import { getNearestIndex } from './stepPhysics';
 import { getStepPosition, getStepValues, PARAMETER_KEYS } from '../../../domain/parameters';
 import { playStepHaptic } from '../../../services/haptics';
 import { useUnits } from '../../../store/composition/derivedHooks';
 import { useMixerStore } from '../../../store/composition/storeHooks';
+import type { MixerState } from '../../../store/mixerStore';
 
-/** What a ring or ruler edits. */
+/** What a ring or ruler edits. It holds no position, so a step does not change it. */
 export interface StepControl {
-  /** Changes when the steps mean something else; the position then jumps instead of turning. */
-  scaleId: string;
   stepCount: number;
-  storedPosition: number;
+  /** Keeps its identity until the steps mean something else. */
+  getPosition: (state: MixerState) => number;
   setStep: (index: number) => void;
   /** Called once when an edit ends. */
   finishEdit: () => void;
@@ -17,7 +19,7 @@ export interface StepControl {
 
 /** Sets the step nearest to `position` as one complete edit, for a tap or a screen reader. */
 export function selectStep(
-  { stepCount, setStep, finishEdit }: Pick<StepControl, 'stepCount' | 'setStep' | 'finishEdit'>,
+  { stepCount, setStep, finishEdit }: StepControl,
   position: number,
 ): void {
   playStepHaptic();
@@ -25,15 +27,17 @@ export function selectStep(
   finishEdit();
 }
 
+function getParameterPosition({ selectedKey }: MixerState): number {
+  return PARAMETER_KEYS.indexOf(selectedKey);
+}
+
 /** Edits which of the eight parameters is selected. */
 export function useParameterControl(): StepControl {
-  const selectedKey = useMixerStore((state) => state.selectedKey);
   const selectParameter = useMixerStore((state) => state.selectParameter);
   const saveMixer = useMixerStore((state) => state.saveMixer);
   return {
-    scaleId: 'parameter',
     stepCount: PARAMETER_KEYS.length,
-    storedPosition: PARAMETER_KEYS.indexOf(selectedKey),
+    getPosition: getParameterPosition,
     setStep: (index) => selectParameter(PARAMETER_KEYS[index] ?? 'style'),
     finishEdit: saveMixer,
   };
@@ -43,16 +47,16 @@ export function useParameterControl(): StepControl {
 export function useValueControl(): StepControl {
   const units = useUnits();
   const key = useMixerStore((state) => state.selectedKey);
-  const storedPosition = useMixerStore((state) =>
-    getStepPosition(key, state.conditions[key], units),
-  );
   const setCondition = useMixerStore((state) => state.setCondition);
   const saveMixer = useMixerStore((state) => state.saveMixer);
+  const getPosition = useCallback(
+    ({ conditions }: MixerState) => getStepPosition(key, conditions[key], units),
+    [key, units],
+  );
   const values = getStepValues(key, units);
   return {
-    scaleId: `${key}-${units.tempUnit}-${units.windUnit}`,
     stepCount: values.length,
-    storedPosition,
+    getPosition,
     setStep(index) {
       const value = values[index];
       if (value !== undefined) setCondition(key, value);

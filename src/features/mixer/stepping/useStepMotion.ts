@@ -12,6 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { selectStep, type StepControl } from './stepControls';
 import { applyEndResistance, getNearestIndex, planCoast } from './stepPhysics';
 import { playStepHaptic } from '../../../services/haptics';
+import { useStores } from '../../../store/composition/storeHooks';
 import { SETTLE_DURATION_MS } from '../../../theme/motion';
 
 const EASE_OUT = Easing.out(Easing.cubic);
@@ -28,14 +29,16 @@ export interface StepMotion {
 
 /** Moves a position on the UI thread and calls `control` only when the nearest step changes. */
 export function useStepMotion(control: StepControl, maxOvershoot: number): StepMotion {
-  const { scaleId, stepCount, storedPosition, setStep, finishEdit } = control;
-  const position = useSharedValue(storedPosition);
+  const { stepCount, getPosition, setStep, finishEdit } = control;
+  const { mixer } = useStores();
+  const position = useSharedValue(getPosition(mixer.getState()));
   const isUserDriven = useSharedValue(false);
-  const shown = useRef({ scaleId, position: storedPosition });
+  const isReporting = useRef(false);
 
   function reportStep(index: number): void {
-    shown.current = { scaleId, position: index };
+    isReporting.current = true;
     setStep(index);
+    isReporting.current = false;
   }
 
   function reportCrossedStep(index: number): void {
@@ -55,18 +58,18 @@ export function useStepMotion(control: StepControl, maxOvershoot: number): StepM
     },
   );
 
-  // Follows a stored position that this hook did not report, without reporting it back.
+  // Jumps to a new scale, then follows each change that this hook did not report itself.
   useLayoutEffect(() => {
-    const isSameScale = shown.current.scaleId === scaleId;
-    if (isSameScale && shown.current.position === storedPosition) return;
-    shown.current = { scaleId, position: storedPosition };
     isUserDriven.set(false);
-    position.set(
-      isSameScale
-        ? withTiming(storedPosition, { duration: SETTLE_DURATION_MS, easing: EASE_OUT })
-        : storedPosition,
-    );
-  }, [scaleId, storedPosition, position, isUserDriven]);
+    position.set(getPosition(mixer.getState()));
+    return mixer.subscribe((state, previousState) => {
+      if (isReporting.current || getPosition(state) === getPosition(previousState)) return;
+      isUserDriven.set(false);
+      position.set(
+        withTiming(getPosition(state), { duration: SETTLE_DURATION_MS, easing: EASE_OUT }),
+      );
+    });
+  }, [mixer, getPosition, position, isUserDriven]);
 
   const catchCoast = (): boolean => {
     'worklet';
@@ -94,7 +97,7 @@ export function useStepMotion(control: StepControl, maxOvershoot: number): StepM
     );
   };
 
-  const turnTo = (target: number): void => selectStep({ stepCount, setStep, finishEdit }, target);
+  const turnTo = (target: number): void => selectStep(control, target);
 
   return { position, catchCoast, dragTo, release, turnTo };
 }
