@@ -17,6 +17,7 @@ test.each([
     ['🧗'.repeat(40)],
     `${'🧗'.repeat(36)} (2)`,
   ],
+  ['control characters become a space', 'Crag\r\nA\0', [], 'Crag A'],
   ['a decomposed name is composed', 'カ\u3099バ', [], 'ガバ'],
 ])('%s', (_title, name, existingNames, expected) => {
   expect(getUniquePresetName(name, existingNames)).toBe(expected);

@@ -2,11 +2,11 @@ const MAX_NAME_LENGTH = 40;
 
 export type PresetNameError = 'blank' | 'tooLong';
 
-/** Returns `name` in NFC, trimmed, on one line. */
+/** Returns `name` in NFC and trimmed, with a space for line breaks and other control characters. */
 export function normalizePresetName(name: string): string {
   return name
     .normalize('NFC')
-    .replace(/[\t\r\n]+/g, ' ')
+    .replace(/\p{Cc}+/gu, ' ')
     .trim();
 }
 

@@ -2,6 +2,13 @@ export const GUTTER = 16;
 export const SECTION_GAP = 20;
 export const CARD_GAP = 10;
 export const MIN_TARGET_SIZE = 44;
+export const ICON_TARGET_STYLE = {
+  width: MIN_TARGET_SIZE,
+  height: MIN_TARGET_SIZE,
+  alignItems: 'center',
+  justifyContent: 'center',
+} as const;
+export const DISABLED_OPACITY = 0.35;
 export const BUTTON_HEIGHT = 50;
 export const RADIUS = { card: 16, control: 12, capsule: 999 } as const;
 export const CARD_SHADOW = '0 1px 2px rgba(0, 0, 0, 0.04)';

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { createTouchInput, openPreview } from '../support/preview';
 import { getArcPoints } from '../support/previewWheel';
-import { storeConditions } from '../support/storedState';
+import { SIX_PRODUCT_CONDITIONS, storeConditions } from '../support/storedState';
 import { CHOICE_DEGREES } from '../support/wheelPoints';
 
 const getParameterRing = (page) => page.getByRole('slider', { name: 'Condition to set' });
@@ -91,14 +91,7 @@ test('with reduced motion, a flick still sets and stores its value', async ({ pa
 });
 
 test.describe('on a 360 × 640 phone', () => {
-  const SIX_ROWS = storeConditions({
-    style: 'rock',
-    skinType: 'sweaty',
-    season: 'winter',
-    dampRock: true,
-    humidityPct: 90,
-    temperatureC: 30,
-  });
+  const SIX_ROWS = storeConditions(SIX_PRODUCT_CONDITIONS);
   test.use({ viewport: { width: 360, height: 640 } });
 
   test('the wheel stays still when rows are added', async ({ page }) => {

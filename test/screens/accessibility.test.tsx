@@ -6,6 +6,7 @@ import { readBlend } from '../support/mixerActions';
 import { openFile, runPresetCommand } from '../support/presetActions';
 import {
   createTppText,
+  SIX_PRODUCT_CONDITIONS,
   storeConditions,
   storePresets,
   storeProducts,
@@ -18,14 +19,7 @@ import {
 } from '../support/userActions';
 
 const STORED = {
-  ...storeConditions({
-    style: 'rock',
-    skinType: 'sweaty',
-    season: 'winter',
-    dampRock: true,
-    humidityPct: 90,
-    temperatureC: 30,
-  }),
+  ...storeConditions(SIX_PRODUCT_CONDITIONS),
   ...storePresets({ name: 'Crag A' }),
   ...storeProducts({ pinned: ['black', 'v3', 'zero-tt', 'boost'] }),
 };

@@ -5,6 +5,14 @@ import { computeMix } from '../../src/domain/mix';
 /** A spring day, so that the default season adds nothing to the blend. */
 export const TEST_TIME = '2027-04-10T09:30:00.000Z';
 export const SPRING_CONDITIONS = getDefaultConditions('spring');
+export const SIX_PRODUCT_CONDITIONS = {
+  style: 'rock',
+  skinType: 'sweaty',
+  season: 'winter',
+  dampRock: true,
+  humidityPct: 90,
+  temperatureC: 30,
+};
 
 /** Returns the storage entry for the default conditions with `overrides`. */
 export function storeConditions(overrides, loadedPreset = null) {

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PRODUCT_PHOTOS } from './productPhotos';
 import type { ProductId } from '../../domain/catalog';
+import { DISABLED_OPACITY } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 
 interface ProductTileProps {
@@ -37,5 +38,5 @@ export function ProductTile({
 const styles = StyleSheet.create({
   tile: { overflow: 'hidden' },
   photo: { position: 'absolute', bottom: 2, left: 0, right: 0 },
-  dimmed: { opacity: 0.35 },
+  dimmed: { opacity: DISABLED_OPACITY },
 });

@@ -5,7 +5,13 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import type { ColorRole } from '../../theme/colors';
-import { BUTTON_HEIGHT, CHROME_MAX_FONT_SCALE, MIN_TARGET_SIZE, RADIUS } from '../../theme/metrics';
+import {
+  BUTTON_HEIGHT,
+  CHROME_MAX_FONT_SCALE,
+  DISABLED_OPACITY,
+  MIN_TARGET_SIZE,
+  RADIUS,
+} from '../../theme/metrics';
 import { defineStyles } from '../../theme/usePalette';
 
 const LABEL_COLORS = {
@@ -72,6 +78,6 @@ const useStyles = defineStyles((palette) => ({
   capsule: { minHeight: BUTTON_HEIGHT, paddingHorizontal: 20, borderRadius: RADIUS.capsule },
   primary: { backgroundColor: palette.primary },
   destructive: { backgroundColor: palette.danger },
-  disabled: { opacity: 0.35 },
+  disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

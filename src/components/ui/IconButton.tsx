@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import type { ColorRole } from '../../theme/colors';
-import { MIN_TARGET_SIZE } from '../../theme/metrics';
+import { DISABLED_OPACITY, ICON_TARGET_STYLE } from '../../theme/metrics';
 
 interface IconButtonProps {
   icon: IconName;
@@ -28,19 +27,9 @@ export function IconButton({
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.button, disabled && styles.disabled]}
+      style={[ICON_TARGET_STYLE, disabled && { opacity: DISABLED_OPACITY }]}
     >
       <Icon name={icon} size={size} color={color} />
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  disabled: { opacity: 0.35 },
-});

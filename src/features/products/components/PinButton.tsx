@@ -1,11 +1,11 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Touchable } from '../../../components/ui/Touchable';
 import { PRODUCTS, type ProductId } from '../../../domain/catalog';
 import { useTranslation } from '../../../i18n/useTranslation';
-import { MIN_TARGET_SIZE } from '../../../theme/metrics';
+import { ICON_TARGET_STYLE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/usePalette';
 
 interface PinButtonProps {
@@ -24,7 +24,7 @@ export function PinButton({ productId, isPinned, onToggle, style }: PinButtonPro
         name: PRODUCTS[productId].name,
       })}
       onPress={() => onToggle(productId)}
-      style={[styles.button, style]}
+      style={[ICON_TARGET_STYLE, style]}
     >
       <MaterialCommunityIcons
         aria-hidden
@@ -35,12 +35,3 @@ export function PinButton({ productId, isPinned, onToggle, style }: PinButtonPro
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
