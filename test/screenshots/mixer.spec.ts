@@ -76,6 +76,13 @@ captureScenes({
     stored: storeProducts({ disabled: ['black', 'v3', 'zero-tt', 'super-b'] }),
     act: openBatch,
   },
+  crash: {
+    async act({ page, t, tap }) {
+      // The save sheet reads the year while it renders.
+      await page.evaluate('Date.prototype.getFullYear = undefined');
+      await tap(t('mixer.savePreset'));
+    },
+  },
   settings: { act: ({ t, tap }) => tap(t('settings.title')) },
   about: {
     async act({ t, tap }) {

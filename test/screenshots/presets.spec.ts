@@ -61,6 +61,17 @@ const loaded = createPreset(AUGUST);
 
 captureScenes({
   'presets-empty': { act: openList },
+  'presets-loading': {
+    async act(context) {
+      // Presets load one batch for each zero-delay timer, so a slow timer holds the loading state.
+      await context.page.addInitScript(
+        '{ const set = setTimeout; window.setTimeout = (run, delay) => set(run, delay ?? 60000); }',
+      );
+      await context.page.reload();
+      await openList(context);
+    },
+    stored: PRESETS,
+  },
   'presets-list': { stored: { ...PRESETS, 'preset.v1.broken': 'not a preset' }, act: openList },
   'presets-unreadable': { stored: { 'preset.v1.broken': 'not a preset' }, act: openList },
   'presets-swipe': {

@@ -1,11 +1,13 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { Platform, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTranslation } from '../../i18n/useTranslation';
-import { MIN_TARGET_SIZE } from '../../theme/metrics';
+import { CHROME_MAX_FONT_SCALE, MIN_TARGET_SIZE } from '../../theme/metrics';
 import { FONT_FAMILIES } from '../../theme/typography';
 import { usePalette } from '../../theme/usePalette';
+
+const FONT_SIZE = 14;
 
 interface SegmentsProps<Option> {
   options: readonly Option[];
@@ -29,8 +31,12 @@ export function Segments<Option>({
   const { t, language } = useTranslation();
   const families = FONT_FAMILIES[isLatin ? 'en' : language];
   const labels = options.map(getLabel);
+  const { fontScale } = useWindowDimensions();
+  // The Android control scales its text without a limit and cannot grow. The iOS one never scales.
+  const fontSize =
+    Platform.OS === 'ios' ? FONT_SIZE : FONT_SIZE * Math.min(1, CHROME_MAX_FONT_SCALE / fontScale);
   // The weight is in the family name. Any other `fontWeight` makes Android use the system font.
-  const font = { color: palette.text, fontSize: 14, fontWeight: 'normal' } as const;
+  const font = { color: palette.text, fontSize, fontWeight: 'normal' } as const;
   return (
     <SegmentedControl
       values={labels}

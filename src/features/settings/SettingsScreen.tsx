@@ -9,11 +9,13 @@ import { LargeTitle } from '../../components/ui/LargeTitle';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { Segments } from '../../components/ui/Segments';
 import { Touchable } from '../../components/ui/Touchable';
+import { clampToRange } from '../../domain/numbers';
 import { DISPLAY_UNITS, TEMP_UNITS, WIND_UNITS } from '../../domain/units';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useUnits } from '../../store/composition/derivedHooks';
 import { usePreferencesStore } from '../../store/composition/storeHooks';
 import { LANGUAGE_OPTIONS } from '../../store/preferencesStore';
+import { CHROME_MAX_FONT_SCALE } from '../../theme/metrics';
 
 const LANGUAGE_ICONS: Record<(typeof LANGUAGE_OPTIONS)[number], IconName> = {
   system: 'phone-portrait-outline',
@@ -28,7 +30,9 @@ export function SettingsScreen(): ReactElement {
   const language = usePreferencesStore((state) => state.language);
   const setPreference = usePreferencesStore((state) => state.setPreference);
   const { tempUnit, windUnit } = useUnits();
-  const segmentWidth = SEGMENT_WIDTH * Math.max(1, useWindowDimensions().fontScale);
+  const segmentWidth =
+    SEGMENT_WIDTH *
+    clampToRange(useWindowDimensions().fontScale, { min: 1, max: CHROME_MAX_FONT_SCALE });
 
   return (
     <ScrollScreen>
@@ -68,7 +72,7 @@ export function SettingsScreen(): ReactElement {
             isLatin
             getLabel={(unit) => DISPLAY_UNITS[unit].symbol}
             onSelect={(unit) => setPreference('windUnit', unit)}
-            style={{ width: segmentWidth * WIND_UNITS.length, maxWidth: '100%' }}
+            style={{ width: segmentWidth * WIND_UNITS.length }}
           />
         </OptionRow>
       </OptionGroup>

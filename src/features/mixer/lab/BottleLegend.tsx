@@ -6,6 +6,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Divider } from '../../../components/ui/Divider';
 import { PRODUCTS } from '../../../domain/catalog';
 import type { MixItem } from '../../../domain/mix';
+import { CHROME_MAX_FONT_SCALE } from '../../../theme/metrics';
 
 const MAX_ROW_HEIGHT = 44;
 const MIN_HEIGHT_FOR_BODY_TEXT = 26;
@@ -15,10 +16,17 @@ function LegendRow({ productId, percent, height }: MixItem & { height: number })
   return (
     <View style={[styles.row, { minHeight: height }]}>
       <ProductDot productId={productId} />
-      <AppText variant={isDense ? 'caption' : 'bodyMedium'} style={styles.name}>
+      <AppText
+        maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+        variant={isDense ? 'caption' : 'bodyMedium'}
+        style={styles.name}
+      >
         {PRODUCTS[productId].name}
       </AppText>
-      <AppText variant={isDense ? 'figureSmall' : 'figureBody'}>{`${percent}%`}</AppText>
+      <AppText
+        maxFontSizeMultiplier={CHROME_MAX_FONT_SCALE}
+        variant={isDense ? 'figureSmall' : 'figureBody'}
+      >{`${percent}%`}</AppText>
     </View>
   );
 }
