@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  titleRow: { paddingTop: 8 },
+  titleRow: { paddingTop: 8, rowGap: 4 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   scenariosTitle: { paddingTop: GUTTER },
   scenario: { flex: 1 },

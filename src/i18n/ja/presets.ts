@@ -43,7 +43,7 @@ export const presets: typeof english = {
     nameShortened: '名前を40文字に短縮しました。',
     recomputedForUnknown: '不明な製品が含まれていたため、条件からブレンドを計算し直しました。',
     recomputedForSum: '配合が合計100%にならないため、条件からブレンドを計算し直しました。',
-    invalid: 'このファイルは有効なプリセットではありません',
+    invalid: 'このファイルは\n有効なプリセットではありません',
     reasons: {
       newerVersion: '新しいバージョンで作成されています。Chalkdialを更新してから開いてください。',
       tooLarge: 'ファイルが大きすぎます。プリセットは64 KBまでです。',

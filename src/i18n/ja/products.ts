@@ -25,7 +25,7 @@ export const products: typeof english = {
     button: '%{count}つを比較',
     typeAndSize: '種類と容量',
     bestFor: 'おすすめの場面',
-    tooFew: '比較するには、2つ以上ピン留めしてください。',
+    tooFew: '比較するには、\n2つ以上ピン留めしてください。',
     onlyOne: 'ピン留めされているのは%{name}だけです。',
   },
   ratings: {

@@ -110,9 +110,9 @@ const useStyles = defineStyles((palette) => ({
   spacious: { flexGrow: 1, gap: 14, paddingBottom: 10 },
   regular: { flexGrow: 1, paddingBottom: 4 },
   twoColumn: { width: '47%' },
-  tile: { width: '26%', alignSelf: 'stretch', borderRadius: RADIUS.control },
+  tile: { width: '29%', alignSelf: 'stretch', borderRadius: RADIUS.control },
   share: { flex: 1, gap: 6 },
-  tightShare: { gap: 0, paddingBottom: 2 },
+  tightShare: { gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   inlineText: {
     flex: 1,

@@ -48,7 +48,7 @@ export function ValueRingFace({ geometry, scale, stepDegrees }: ValueRingFacePro
       <Path
         d={drawIdleDots(scale, stepDegrees, tickRadius)}
         stroke={palette.dialTick}
-        strokeOpacity={0.5}
+        strokeOpacity={0.75}
         strokeWidth={1.3}
         strokeLinecap="round"
       />

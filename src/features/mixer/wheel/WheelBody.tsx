@@ -6,7 +6,7 @@ import { usePalette } from '../../../theme/usePalette';
 import { drawArc } from '../polar';
 import { getBezelMidRadius, type WheelGeometry } from './wheelGeometry';
 
-const WINDOW_HALF_DEGREES = 10.3;
+const WINDOW_HALF_DEGREES = 9.6;
 
 /** The parts of the wheel that do not turn: the bezel with its window, the face and the hub. */
 export function WheelBody({ geometry }: { geometry: WheelGeometry }): ReactElement {
