@@ -72,6 +72,22 @@ test('a drag on the ruler changes the spokes', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'V3, 80%' })).toBeVisible();
 });
 
+test('the bottle fills each layer to its share', async ({ page }) => {
+  await openPreview(page, { stored: { 'view.v1': 'lab', ...storeConditions({ thickness: 0 }) } });
+  const black = await page.getByTestId('bottle-layer-black').boundingBox();
+  const v3 = await page.getByTestId('bottle-layer-v3').boundingBox();
+
+  expect((black.y - v3.y) / v3.height).toBeCloseTo(0.2);
+});
+
+test('a tap on a spoke opens its product', async ({ page }) => {
+  await openPreview(page, { stored: { 'view.v1': 'lab' } });
+  const tip = await page.getByTestId('spoke-black').boundingBox();
+  await page.touchscreen.tap(tip.x + tip.width / 2, tip.y + 30);
+
+  await expect(page.getByRole('switch', { name: 'Use in Mixer: Black' })).toBeVisible();
+});
+
 test('with reduced motion, a bar has no transition', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openPreview(page);

@@ -31,13 +31,22 @@ test('the view survives a restart', async () => {
 });
 
 test('leaving the foreground during a drag stores the conditions', async () => {
-  const services = await launchApp();
+  const { storage } = await launchApp();
   const finger = await pressFinger('wheel', getWheelPoint('inner', CHOICE_DEGREES));
   await finger.moveTo(getWheelPoint('inner', 0));
   await leaveForeground();
-  await restartApp(services);
 
-  expect(readConditions().Thickness).toBe('Thick');
+  expect(storage.entries.get('mixer.v1')).toContain('"thickness":3');
+});
+
+test('switching the view during a coast stores the conditions', async () => {
+  const { storage } = await launchApp();
+  const finger = await pressFinger('wheel', getWheelPoint('inner', CHOICE_DEGREES));
+  await finger.moveTo(getWheelPoint('inner', 0));
+  await finger.lift(-300);
+  await selectSegment('Lab');
+
+  expect(storage.entries.get('mixer.v1')).toContain('"thickness":3');
 });
 
 test('a launch writes nothing', async () => {

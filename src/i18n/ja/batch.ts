@@ -11,7 +11,7 @@ export const batch: typeof english = {
   portion: '%{name}：%{grams} g加えると、はかりの表示は%{total} g',
   onHands: '先に手に塗る',
   keepOut: 'バッグには入れない',
-  noPowder: 'このブレンドには粉末がないため、計量は不要です。',
+  noPowder: 'このブレンドには粉末がないため、\n計量は不要です。',
   errors: {
     empty: '量を入力してください。%{grams} gで表示中。',
     notANumber: '80や12.5のように入力してください。%{grams} gで表示中。',

@@ -9,7 +9,7 @@ export const weather: typeof english = {
   dewPoint: '露点',
   condensation: '露点に近く、岩が結露するかもしれません。',
   dampRockSet: '雨のため「湿った岩」をオンにしました。',
-  clamped: '%{name}は範囲外のため%{value}にしました。',
+  clamped: '%{name}は範囲外のため、%{value}にしました。',
   notStored: '位置情報は保存されません。',
   attribution: '気象データ：Open-Meteo.com',
   undo: '元に戻す',

@@ -33,7 +33,10 @@ function BottleLayer({ productId, levelPercent, scale }: BottleLayerProps): Reac
   const transition = useTransformTransition(SETTLE_DURATION_MS);
   const translateY = (1 - levelPercent / 100) * FILL.height * scale;
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, transition, { transform: [{ translateY }] }]}>
+    <Animated.View
+      testID={`bottle-layer-${productId}`}
+      style={[StyleSheet.absoluteFill, transition, { transform: [{ translateY }] }]}
+    >
       <Svg
         width={FILL.width * scale}
         height={FILL.height * scale}

@@ -104,7 +104,7 @@ export function SpokeDiagram({ mix, width, height }: SpokeDiagramProps): ReactEl
 
   return (
     <View style={{ width, height }}>
-      <View aria-hidden testID="spoke-grid">
+      <View aria-hidden>
         <Svg width={width} height={height}>
           <G transform={`translate(${centerX} ${centerY})`}>
             <Path d={`M${outline}Z`} fill={palette.accentText} fillOpacity={0.14} />

@@ -62,14 +62,19 @@ export function useStepMotion(control: StepControl, maxOvershoot: number): StepM
   useLayoutEffect(() => {
     isUserDriven.set(false);
     position.set(getPosition(mixer.getState()));
-    return mixer.subscribe((state, previousState) => {
+    const unsubscribe = mixer.subscribe((state, previousState) => {
       if (isReporting.current || getPosition(state) === getPosition(previousState)) return;
       isUserDriven.set(false);
       position.set(
         withTiming(getPosition(state), { duration: SETTLE_DURATION_MS, easing: EASE_OUT }),
       );
     });
-  }, [mixer, getPosition, position, isUserDriven]);
+    return () => {
+      unsubscribe();
+      // A change of parameter or view cuts a coast short, which ends its edit.
+      if (isUserDriven.get()) finishEdit();
+    };
+  }, [mixer, getPosition, finishEdit, position, isUserDriven]);
 
   const catchCoast = (): boolean => {
     'worklet';

@@ -46,7 +46,7 @@ export function PresetList({ editedPresetId, renderPreset }: PresetListProps): R
       ref={listRef}
       data={presets}
       renderItem={({ item }) => <View style={styles.item}>{renderPreset(item)}</View>}
-      initialNumToRender={8}
+      initialNumToRender={7}
       windowSize={7}
       // Clipping detaches a focused text input on Android.
       removeClippedSubviews={false}
