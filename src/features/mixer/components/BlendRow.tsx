@@ -86,7 +86,7 @@ export function BlendRow({
     >
       {density === 'spacious' && <ProductTile productId={productId} style={styles.tile} />}
       <View style={[styles.share, isTwoColumn && styles.tightShare]}>
-        <View style={styles.line}>
+        <View style={[styles.line, isTwoColumn && styles.tightLine]}>
           <View style={density === 'regular' ? styles.inlineText : styles.stackedText}>
             <AppText variant={variants.name}>{name}</AppText>
             {!isTwoColumn && reason}
@@ -112,7 +112,8 @@ const useStyles = defineStyles((palette) => ({
   twoColumn: { width: '47%' },
   tile: { width: '29%', alignSelf: 'stretch', borderRadius: RADIUS.control },
   share: { flex: 1, gap: 6 },
-  tightShare: { gap: 2 },
+  tightShare: { gap: 2, paddingBottom: 5 },
+  tightLine: { marginBottom: -5 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   inlineText: {
     flex: 1,
