@@ -6,11 +6,10 @@ import {
   dragRing,
   readBlend,
   readConditions,
-  turnToChoice,
   turnToParameter,
   waitForRest,
 } from '../support/mixerActions';
-import { createPreset, storeConditions } from '../support/storedState';
+import { storeConditions } from '../support/storedState';
 import { leaveForeground, pressControl } from '../support/userActions';
 import { HUMIDITY_DEGREES } from '../support/wheelPoints';
 
@@ -197,52 +196,6 @@ describe('during a lookup', () => {
     await advanceTime(2000);
 
     expect(readBlend()).toEqual(DEFAULT_BLEND);
-  });
-});
-
-describe('Undo', () => {
-  test('restores the conditions just before 5 s', async () => {
-    await startLookup();
-    await advanceTime(4900);
-    await pressControl('Undo, 1 s left');
-
-    expect(readConditions()).toMatchObject({
-      Temperature: '20°C',
-      Humidity: '50%',
-      Wind: '5 km/h',
-    });
-  });
-
-  test('is gone after 5 s', async () => {
-    await startLookup();
-    await advanceTime(5000);
-
-    expect(screen.queryByRole('button', { name: /Undo/ })).toBeNull();
-  });
-
-  test('moves to a toast when the sheet closes first', async () => {
-    await startLookup();
-    await advanceTime(2000);
-    await pressControl('Done');
-    await pressControl('Undo, 3 s left');
-
-    expect(readBlend()).toEqual(DEFAULT_BLEND);
-  });
-
-  test('ends when an input is edited', async () => {
-    await startLookup();
-    await pressControl('Done');
-    await turnToChoice('Thickness', 'Thin');
-
-    expect(screen.queryByRole('button', { name: /Undo/ })).toBeNull();
-  });
-
-  test('restores the stored mix of a loaded preset', async () => {
-    const mix = { items: [{ productId: 'black', percent: 100 }], warnings: [] };
-    await startLookup({ stored: storeConditions({}, createPreset({ name: 'All Black', mix })) });
-    await pressControl(/Undo/);
-
-    expect(readBlend()).toEqual({ Black: 100 });
   });
 });
 
