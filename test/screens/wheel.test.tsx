@@ -41,6 +41,16 @@ describe('dragging', () => {
     expect(readHumidity()).toBe(58);
   });
 
+  test('a finger that rests before it lifts does not flick', async () => {
+    await launchOnHumidity();
+    const finger = await holdInnerRing(3);
+    await advanceTime(300);
+    await finger.lift(-1400);
+    await waitForRest();
+
+    expect(readHumidity()).toBe(53);
+  });
+
   test('a drag past the end stops at the last value', async () => {
     await launchApp();
     await dragRing('inner', 4 * CHOICE_DEGREES);

@@ -40,14 +40,13 @@ export async function createTouchInput(page) {
     /** Moves one finger along `points`, 8 ms apart by event time, and lifts it in motion. */
     async flick(points) {
       const startSeconds = Date.now() / 1000;
-      for (const [index, point] of points.entries()) {
-        await dispatch(
-          index === 0 ? 'touchStart' : 'touchMove',
-          [point],
-          startSeconds + index * 0.008,
-        );
-      }
-      await dispatch('touchEnd', [], startSeconds + points.length * 0.008);
+      const send = (type, index) =>
+        dispatch(type, type === 'touchEnd' ? [] : [points[index]], startSeconds + index * 0.008);
+      const lastIndex = points.length - 1;
+      await send('touchStart', 0);
+      for (let index = 1; index < lastIndex; index += 1) await send('touchMove', index);
+      // Queued together, so that a slow machine adds no rest before the lift.
+      await Promise.all([send('touchMove', lastIndex), send('touchEnd', lastIndex + 1)]);
     },
   };
 }

@@ -7,6 +7,8 @@ import { EDGE_HIT_SLOP } from '../../../theme/metrics';
 
 const DRAG_START_DISTANCE = 6;
 const MIN_FLICK_SPEED = 220;
+// The reported velocity can be that of the last move, however long the finger has rested since.
+const MAX_FLICK_REST_MS = 120;
 const VELOCITY_SAMPLE_SECONDS = 0.001;
 
 /** One ring or ruler under a gesture. Points are relative to the gesture's view. */
@@ -20,6 +22,11 @@ export interface GestureTrack {
   getTapTarget: (position: number, x: number, y: number) => number | null;
 }
 
+function getTimeMs(): number {
+  'worklet';
+  return Date.now();
+}
+
 /** Drag, flick and tap for `tracks`. A gesture stays with the track on which it began. */
 export function useStepGesture(tracks: GestureTrack[], testId: string): ComposedGesture {
   const touch = useSharedValue({
@@ -28,6 +35,15 @@ export function useStepGesture(tracks: GestureTrack[], testId: string): Composed
     startPosition: 0,
     isCatch: false,
   });
+  const lastMoveTimeMs = useSharedValue(0);
+
+  const followFinger = ({ x, y }: { x: number; y: number }): void => {
+    'worklet';
+    lastMoveTimeMs.set(getTimeMs());
+    const { trackIndex, startOffset, startPosition } = touch.get();
+    const track = tracks[trackIndex];
+    track?.motion.dragTo(startPosition + startOffset - track.getStepOffset(x, y));
+  };
 
   const pan = Gesture.Pan()
     .withTestId(`${testId}-pan`)
@@ -45,17 +61,14 @@ export function useStepGesture(tracks: GestureTrack[], testId: string): Composed
         startPosition: track?.motion.position.get() ?? 0,
       });
     })
-    .onUpdate(({ x, y }) => {
-      'worklet';
-      const { trackIndex, startOffset, startPosition } = touch.get();
-      const track = tracks[trackIndex];
-      track?.motion.dragTo(startPosition + startOffset - track.getStepOffset(x, y));
-    })
+    .onStart(followFinger)
+    .onUpdate(followFinger)
     .onFinalize(({ x, y, velocityX, velocityY }, wasDragged) => {
       'worklet';
       const track = tracks[touch.get().trackIndex];
       if (!track) return;
-      const isFlick = wasDragged && Math.hypot(velocityX, velocityY) >= MIN_FLICK_SPEED;
+      const isMoving = wasDragged && getTimeMs() - lastMoveTimeMs.get() <= MAX_FLICK_REST_MS;
+      const isFlick = isMoving && Math.hypot(velocityX, velocityY) >= MIN_FLICK_SPEED;
       const nextOffset = track.getStepOffset(
         x + velocityX * VELOCITY_SAMPLE_SECONDS,
         y + velocityY * VELOCITY_SAMPLE_SECONDS,
