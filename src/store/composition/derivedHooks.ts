@@ -13,12 +13,11 @@ export function useUnits(): Units {
 /** Returns the loaded preset's mix or the computed one. An equal mix causes no render. */
 export function useCurrentMix(): Mix {
   const enabledProductIds = useProductsStore((state) => state.enabledProductIds);
-  const previousMix = useRef<Mix>(null);
+  const cache = useRef<{ json: string; mix: Mix }>(null);
   return useMixerStore(({ conditions, loadedPreset }) => {
     const mix = loadedPreset?.mix ?? computeMix(conditions, enabledProductIds);
-    if (!previousMix.current || JSON.stringify(mix) !== JSON.stringify(previousMix.current)) {
-      previousMix.current = mix;
-    }
-    return previousMix.current;
+    const json = JSON.stringify(mix);
+    if (cache.current?.json !== json) cache.current = { json, mix };
+    return cache.current.mix;
   });
 }
