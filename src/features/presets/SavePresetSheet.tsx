@@ -7,6 +7,7 @@ import { usePresetActions } from './usePresetActions';
 import { usePresetWrite } from './usePresetWrite';
 import { ActionRow } from '../../components/ui/ActionRow';
 import { Button } from '../../components/ui/Button';
+import { CancelButton } from '../../components/ui/CancelButton';
 import { Sheet, useSheet } from '../../components/ui/Sheet';
 import { useTranslation } from '../../i18n/useTranslation';
 import { useServices } from '../../services/ServicesContext';
@@ -49,9 +50,7 @@ export function SavePresetSheet({ onClosed }: { onClosed: () => void }): ReactEl
       onClosed={onClosed}
       actions={
         <ActionRow
-          secondary={
-            <Button variant="text" label={t('common.cancel')} onPress={discardNameAndClose} />
-          }
+          secondary={<CancelButton onPress={discardNameAndClose} />}
           primary={<Button label={t('presets.save')} onPress={() => void submitName(name)} />}
         />
       }

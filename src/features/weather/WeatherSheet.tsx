@@ -6,6 +6,7 @@ import { WeatherReport } from './components/WeatherReport';
 import { useWeatherLookup } from './useWeatherLookup';
 import { ActionRow } from '../../components/ui/ActionRow';
 import { Button } from '../../components/ui/Button';
+import { CancelButton } from '../../components/ui/CancelButton';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { Sheet, useSheet } from '../../components/ui/Sheet';
 import { StatusMessage } from '../../components/ui/StatusMessage';
@@ -69,7 +70,7 @@ function WeatherActions({ result, onRetry, onClose }: WeatherActionsProps): Reac
     onClose();
   }
 
-  if (!result) return <Button variant="text" label={t('common.cancel')} onPress={onClose} />;
+  if (!result) return <CancelButton onPress={onClose} />;
   if (result.ok) {
     return (
       <ActionRow

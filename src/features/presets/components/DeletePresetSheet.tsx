@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ActionRow } from '../../../components/ui/ActionRow';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
+import { CancelButton } from '../../../components/ui/CancelButton';
 import { Notice } from '../../../components/ui/Notice';
 import { Sheet, useSheet } from '../../../components/ui/Sheet';
 import type { Preset } from '../../../domain/preset';
@@ -40,7 +41,7 @@ export function DeletePresetSheet({
       onClosed={onClosed}
       actions={
         <ActionRow
-          secondary={<Button variant="text" label={t('common.cancel')} onPress={closeSheet} />}
+          secondary={<CancelButton onPress={closeSheet} />}
           primary={
             <Button
               variant="destructive"

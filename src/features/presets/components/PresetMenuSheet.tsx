@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
-import { Button } from '../../../components/ui/Button';
+import { CancelButton } from '../../../components/ui/CancelButton';
 import { Divider } from '../../../components/ui/Divider';
 import { Icon } from '../../../components/ui/Icon';
 import { Sheet, useSheet } from '../../../components/ui/Sheet';
@@ -32,7 +32,7 @@ export function PresetMenuSheet({ preset, onClosed }: PresetMenuSheetProps): Rea
     <Sheet
       sheetRef={sheetRef}
       title={preset.name}
-      actions={<Button variant="text" label={t('common.cancel')} onPress={closeSheet} />}
+      actions={<CancelButton onPress={closeSheet} />}
       onClosed={() => onClosed(chosenCommand.current)}
     >
       <BlendDigest conditions={preset.conditions} mix={preset.mix} />

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { ActionRow } from '../../../components/ui/ActionRow';
 import { Button } from '../../../components/ui/Button';
+import { CancelButton } from '../../../components/ui/CancelButton';
 import { Card } from '../../../components/ui/Card';
 import type { Preset } from '../../../domain/preset';
 import { useTranslation } from '../../../i18n/useTranslation';
@@ -40,7 +41,7 @@ export function RenameCard({
         onSubmit={submitForm}
       />
       <ActionRow
-        secondary={<Button variant="text" label={t('common.cancel')} onPress={onFinished} />}
+        secondary={<CancelButton onPress={onFinished} />}
         primary={<Button label={t('presets.save')} onPress={submitForm} />}
       />
     </Card>

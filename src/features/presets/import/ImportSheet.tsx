@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/ui/Button';
+import { CancelButton } from '../../../components/ui/CancelButton';
 import { Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
 import { Sheet, useSheet } from '../../../components/ui/Sheet';
@@ -50,7 +51,7 @@ function ImportActions({
         onPress={() => void submitName(draft.name)}
       />
       <View style={styles.textActions}>
-        <Button variant="text" label={t('common.cancel')} onPress={onClose} />
+        <CancelButton onPress={onClose} />
         <Button
           variant="text"
           label={t('presets.import.loadWithoutSaving')}

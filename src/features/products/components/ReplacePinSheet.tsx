@@ -5,6 +5,7 @@ import { ProductTile } from '../../../components/shared/ProductTile';
 import { ActionRow } from '../../../components/ui/ActionRow';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
+import { CancelButton } from '../../../components/ui/CancelButton';
 import { Icon } from '../../../components/ui/Icon';
 import { Sheet, useSheet } from '../../../components/ui/Sheet';
 import { PRODUCTS } from '../../../domain/catalog';
@@ -33,7 +34,7 @@ export function ReplacePinSheet({
       onClosed={onClosed}
       actions={
         <ActionRow
-          secondary={<Button variant="text" label={t('common.cancel')} onPress={closeSheet} />}
+          secondary={<CancelButton onPress={closeSheet} />}
           primary={<Button label={t('products.replacePin.confirm')} onPress={confirmAndClose} />}
         />
       }
